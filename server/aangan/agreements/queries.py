@@ -1,0 +1,77 @@
+"""Loads agreements. Both parties can see one, except that a draft is the homeowner's alone."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from aangan.errors import ErrorCode, ForbiddenError, NotFoundError
+from aangan.jobs.queries import lock_job
+from aangan.models import Agreement, AgreementStatus, Role, User
+from aangan.pagination import Page, fetch_newest_page
+
+
+def build_visibility_condition(viewer: User) -> ColumnElement[bool]:
+    return (Agreement.homeowner_id == viewer.id) | (
+        (Agreement.professional_id == viewer.id) & (Agreement.status != AgreementStatus.DRAFT)
+    )
+
+
+def select_agreements(condition: ColumnElement[bool]) -> Select[Agreement]:
+    return (
+        select(Agreement)
+        .where(condition)
+        .options(
+            joinedload(Agreement.homeowner, innerjoin=True),
+            joinedload(Agreement.professional, innerjoin=True),
+        )
+    )
+
+
+async def get_visible_agreement(
+    session: AsyncSession, viewer: User, agreement_id: UUID
+) -> Agreement:
+    agreement = await session.scalar(
+        select_agreements(build_visibility_condition(viewer)).where(Agreement.id == agreement_id)
+    )
+    if agreement is None:
+        raise NotFoundError("agreement", agreement_id)
+    return agreement
+
+
+async def lock_agreement(
+    session: AsyncSession, user: User, agreement_id: UUID, required_party: Role
+) -> Agreement:
+    """Lock the agreement's job, then load the agreement."""
+    job_id = await session.scalar(select(Agreement.job_id).filter_by(id=agreement_id))
+    if job_id is not None:
+        await lock_job(session, job_id)
+    agreement = await get_visible_agreement(session, user, agreement_id)
+    party = Role.PROFESSIONAL if user.id == agreement.professional_id else Role.HOMEOWNER
+    if party != required_party:
+        raise ForbiddenError(
+            ErrorCode.WRONG_ROLE,
+            f"The caller must be the {required_party} of agreement {agreement_id}",
+        )
+    return agreement
+
+
+async def find_sent_agreement(session: AsyncSession, application_id: UUID) -> Agreement | None:
+    return await session.scalar(
+        select(Agreement).where(
+            Agreement.application_id == application_id, Agreement.status == AgreementStatus.SENT
+        )
+    )
+
+
+async def list_agreements(
+    session: AsyncSession,
+    condition: ColumnElement[bool],
+    statuses: list[AgreementStatus] | None,
+    cursor: str | None,
+) -> Page[Agreement]:
+    statement = select_agreements(condition)
+    if statuses:
+        statement = statement.where(Agreement.status.in_(statuses))
+    return await fetch_newest_page(session, Agreement, statement, cursor)

@@ -1,0 +1,24 @@
+from aangan.agreements.schemas import AgreementParty, AgreementResponse, AgreementTerms
+from aangan.models import Agreement
+
+
+def build_agreement_response(agreement: Agreement) -> AgreementResponse:
+    return AgreementResponse(
+        id=agreement.id,
+        application_id=agreement.application_id,
+        job_id=agreement.job_id,
+        job_title=agreement.job_title,
+        job_category=agreement.job_category,
+        area_label=agreement.area_label,
+        address_line=agreement.address_line,
+        homeowner=AgreementParty.model_validate(agreement.homeowner),
+        professional=AgreementParty.model_validate(agreement.professional),
+        terms=AgreementTerms.model_validate(agreement),
+        status=agreement.status,
+        version=agreement.version,
+        homeowner_signed_at=agreement.homeowner_signed_at,
+        professional_signed_at=agreement.professional_signed_at,
+        decline_reason=agreement.decline_reason,
+        decline_note=agreement.decline_note,
+        created_at=agreement.created_at,
+    )

@@ -1,0 +1,78 @@
+"""Loads applications. Only the applicant and the job's owner can see one."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
+
+from aangan.errors import ErrorCode, ForbiddenError, NotFoundError
+from aangan.jobs.queries import lock_job
+from aangan.models import (
+    ACTIVE_APPLICATION_STATUSES,
+    Application,
+    ApplicationStatus,
+    Job,
+    Role,
+    User,
+)
+from aangan.pagination import Page, fetch_newest_page
+
+
+def select_applications(condition: ColumnElement[bool]) -> Select[Application]:
+    return (
+        select(Application)
+        .where(condition)
+        .options(
+            joinedload(Application.job, innerjoin=True),
+            joinedload(Application.professional, innerjoin=True),
+            selectinload(Application.agreements),
+        )
+    )
+
+
+async def get_visible_application(
+    session: AsyncSession, viewer: User, application_id: UUID
+) -> Application:
+    application = await session.scalar(select_applications(Application.id == application_id))
+    if application and viewer.id in (application.professional_id, application.job.owner_id):
+        return application
+    raise NotFoundError("application", application_id)
+
+
+async def lock_application(
+    session: AsyncSession, user: User, application_id: UUID, required_party: Role
+) -> Application:
+    """Lock the application's job, then load the application."""
+    job_id = await session.scalar(select(Application.job_id).filter_by(id=application_id))
+    if job_id is not None:
+        await lock_job(session, job_id)
+    application = await get_visible_application(session, user, application_id)
+    party = Role.PROFESSIONAL if user.id == application.professional_id else Role.HOMEOWNER
+    if party != required_party:
+        raise ForbiddenError(
+            ErrorCode.WRONG_ROLE,
+            f"The caller must be the {required_party} of application {application_id}",
+        )
+    return application
+
+
+async def list_applications(
+    session: AsyncSession,
+    condition: ColumnElement[bool],
+    statuses: list[ApplicationStatus] | None,
+    cursor: str | None,
+) -> Page[Application]:
+    statement = select_applications(condition)
+    if statuses:
+        statement = statement.where(Application.status.in_(statuses))
+    return await fetch_newest_page(session, Application, statement, cursor)
+
+
+async def list_active_applications(session: AsyncSession, job: Job) -> list[Application]:
+    applications = await session.scalars(
+        select(Application).where(
+            Application.job_id == job.id, Application.status.in_(ACTIVE_APPLICATION_STATUSES)
+        )
+    )
+    return list(applications)

@@ -1,0 +1,28 @@
+from fastapi import APIRouter, Request
+
+from aangan.auth import otp, sessions
+from aangan.auth.dependencies import CurrentAuthSession
+from aangan.auth.limits import RESEND_LIMIT
+from aangan.auth.phone import normalize_phone_number
+from aangan.auth.schemas import OtpSendRequest, OtpSendResponse, OtpVerifyRequest, TokenResponse
+from aangan.dependencies import Context, Session
+
+router = APIRouter(tags=["auth"])
+
+
+@router.post("/auth/otp/request")
+async def request_otp(body: OtpSendRequest, request: Request, context: Context) -> OtpSendResponse:
+    ip_address = request.client.host if request.client else ""
+    await otp.send_otp(context, normalize_phone_number(body.phone), ip_address)
+    return OtpSendResponse(resend_after_seconds=RESEND_LIMIT.window.seconds)
+
+
+@router.post("/auth/otp/verify")
+async def verify_otp(body: OtpVerifyRequest, context: Context) -> TokenResponse:
+    token = await otp.verify_otp(context, normalize_phone_number(body.phone), body.code)
+    return TokenResponse(token=token)
+
+
+@router.delete("/auth/session", status_code=204)
+async def revoke_session(auth_session: CurrentAuthSession, session: Session) -> None:
+    await sessions.revoke_session(session, auth_session)

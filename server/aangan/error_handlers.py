@@ -1,0 +1,65 @@
+"""Converts exceptions to the API's error body."""
+
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from aangan.errors import ApiError, ErrorCode, InvalidInputError
+from aangan.schemas.base import Schema
+
+
+class ErrorResponse(Schema):
+    code: ErrorCode
+    message: str
+    params: dict[str, int | str]
+    field_errors: dict[str, str]
+    """Maps the dotted path of each invalid field to the type of its error."""
+
+
+def build_error_response(error: ApiError) -> JSONResponse:
+    body = ErrorResponse.model_validate(error).model_dump(mode="json")
+    return JSONResponse(body, error.status_code, error.headers)
+
+
+def convert_validation_error(error: RequestValidationError) -> ApiError:
+    field_errors = {}
+    messages = []
+    for detail in error.errors():
+        source, *field_path = detail["loc"]
+        field_name = ".".join(map(str, field_path)) or source
+        field_errors[field_name] = detail["type"]
+        # detail["input"] is omitted because it can hold a phone number.
+        messages.append(f"{field_name}: {detail['msg']}")
+    return InvalidInputError(
+        ErrorCode.VALIDATION_FAILED, "; ".join(messages), field_errors=field_errors
+    )
+
+
+def convert_http_exception(exception: HTTPException) -> ApiError:
+    is_not_found = exception.status_code == HTTPStatus.NOT_FOUND
+    code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.VALIDATION_FAILED
+    error = ApiError(code, exception.detail, headers=dict(exception.headers or {}))
+    error.status_code = HTTPStatus(exception.status_code)
+    return error
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        return build_error_response(convert_validation_error(error))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_exception(_: Request, exception: HTTPException) -> JSONResponse:
+        return build_error_response(convert_http_exception(exception))
+
+    # Starlette re-raises the exception after this handler, so the server still logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        return build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "Internal server error"))

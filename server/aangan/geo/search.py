@@ -1,0 +1,144 @@
+"""Nearest-first search, shared by the job feed and the professional search.
+
+It queries rings of growing width around the origin until a page is full, so its cost depends on
+the page size and not on the number of rows within the radius.
+"""
+
+from collections.abc import Callable, Iterator, Mapping
+from typing import Annotated, NamedTuple
+from uuid import UUID
+
+from pydantic import Field, TypeAdapter
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    Integer,
+    Select,
+    Text,
+    Uuid,
+    bindparam,
+    func,
+    select,
+    true,
+    tuple_,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from aangan.geo.cells import apply_haversine, snap_to_cell_center
+from aangan.geo.coverage import cover_circle
+from aangan.models.base import GeohashCellMixin, Point
+from aangan.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
+
+FIRST_RING_WIDTH_KM = 0.25
+RING_GROWTH_FACTOR = 3
+
+
+class NearbyMatch(NamedTuple):
+    distance_km: Annotated[float, Field(ge=0, allow_inf_nan=False)]
+    id: UUID
+
+
+RingStatement = Select[float, UUID]
+
+DISTANCE_CURSOR = TypeAdapter(NearbyMatch)
+START_POSITION = NearbyMatch(0.0, UUID(int=0))
+
+
+def build_ring_statement(
+    model: type[GeohashCellMixin],
+    id_column: InstrumentedAttribute[UUID],
+    build_conditions: Callable[[ColumnElement[float]], list[ColumnElement[bool]]],
+) -> RingStatement:
+    """Build the query for one ring. Building is slow, so callers cache the result.
+
+    `build_conditions` receives the distance expression. Its conditions can also use the bind
+    parameter `after_distance_km`, the ring's inner radius.
+    """
+    distance_km: ColumnElement[float] = apply_haversine(
+        func,
+        bindparam("origin_lat", type_=Double),
+        bindparam("origin_lng", type_=Double),
+        model.cell_lat,
+        model.cell_lng,
+    )
+    row_limit = bindparam("row_limit", type_=Integer)
+    last_position = tuple_(
+        bindparam("after_distance_km", type_=Double), bindparam("after_id", type_=Uuid)
+    )
+    ranges = (
+        func.unnest(
+            bindparam("range_starts", type_=ARRAY(Text)), bindparam("range_ends", type_=ARRAY(Text))
+        )
+        .table_valued("range_start", "range_end")
+        .render_derived()
+    )
+    # LATERAL with LIMIT forces one index scan per range; a plain join scans the whole index.
+    matches = (
+        select(distance_km.label("distance_km"), id_column.label("id"))
+        .where(
+            model.geohash >= ranges.c.range_start,
+            model.geohash < ranges.c.range_end,
+            distance_km <= bindparam("outer_radius_km", type_=Double),
+            tuple_(distance_km, id_column) > last_position,
+            *build_conditions(distance_km),
+        )
+        .order_by("distance_km", "id")
+        .limit(row_limit)
+        .lateral()
+    )
+    return (
+        select(matches.c.distance_km, matches.c.id)
+        .select_from(ranges.join(matches, true()))
+        .order_by(matches.c.distance_km, matches.c.id)
+        .limit(row_limit)
+    )
+
+
+def generate_outer_radii(start_km: float, max_distance_km: float) -> Iterator[float]:
+    width_km = FIRST_RING_WIDTH_KM
+    outer_radius_km = start_km + width_km
+    while outer_radius_km < max_distance_km:
+        yield outer_radius_km
+        width_km *= RING_GROWTH_FACTOR
+        outer_radius_km += width_km
+    yield max_distance_km
+
+
+async def find_nearby(
+    session: AsyncSession,
+    statement: RingStatement,
+    parameters: Mapping[str, object],
+    *,
+    origin: Point,
+    max_distance_km: float,
+    cursor: str | None,
+) -> Page[NearbyMatch]:
+    """Return one page of the rows within `max_distance_km`, ordered by distance and id."""
+    center = snap_to_cell_center(origin)
+    position = START_POSITION if cursor is None else decode_cursor(DISTANCE_CURSOR, cursor)
+    matches: list[NearbyMatch] = []
+    for outer_radius_km in generate_outer_radii(position.distance_km, max_distance_km):
+        ranges = cover_circle(center, outer_radius_km)
+        rows = await session.execute(
+            statement,
+            {
+                **parameters,
+                "origin_lat": center.lat,
+                "origin_lng": center.lng,
+                "range_starts": [start for start, _ in ranges],
+                "range_ends": [end for _, end in ranges],
+                "after_distance_km": position.distance_km,
+                "after_id": position.id,
+                "outer_radius_km": outer_radius_km,
+                "row_limit": PAGE_SIZE + 1 - len(matches),
+            },
+        )
+        matches += [NearbyMatch(*row) for row in rows]
+        if len(matches) > PAGE_SIZE:
+            items = matches[:PAGE_SIZE]
+            return Page(items, encode_cursor(DISTANCE_CURSOR, items[-1]))
+        # The ring is exhausted, so the next one starts after every id at its outer radius.
+        position = NearbyMatch(outer_radius_km, UUID(int=2**128 - 1))
+    return Page(matches, None)

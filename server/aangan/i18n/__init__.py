@@ -1,0 +1,22 @@
+"""The catalog of the text that the server shows to users, one JSON file per language."""
+
+import json
+from functools import cache
+from pathlib import Path
+
+from aangan.models import Language
+
+LOCALE_DIRECTORY = Path(__file__).parent / "locales"
+
+
+@cache
+def load_catalog(language: Language) -> dict[str, str]:
+    path = LOCALE_DIRECTORY / f"{language}.json"
+    if not path.exists():
+        return load_catalog(Language.ENGLISH)
+    catalog: dict[str, str] = json.loads(path.read_text(encoding="utf-8"))
+    return catalog
+
+
+def translate_text(language: Language, key: str, **parameters: object) -> str:
+    return load_catalog(language)[key].format(**parameters)

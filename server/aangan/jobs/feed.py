@@ -1,0 +1,80 @@
+"""The open jobs within a professional's radius, nearest first."""
+
+from functools import cache
+from typing import NamedTuple
+
+from sqlalchemy import Uuid, any_, bindparam, literal_column, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import defer
+
+from aangan.clock import get_current_time
+from aangan.geo.search import RingStatement, build_ring_statement, find_nearby
+from aangan.jobs.schemas import JobFeedQuery
+from aangan.models import Application, ApplicationStatus, Job, PayPeriod, User
+from aangan.pagination import Page
+from aangan.professionals.service import get_profile
+
+FEED_ROWS_STATEMENT = (
+    select(Job, Application.status)
+    .outerjoin(
+        Application,
+        (Application.job_id == Job.id) & (Application.professional_id == bindparam("viewer_id")),
+    )
+    .where(Job.id == any_(bindparam("job_ids", type_=ARRAY(Uuid))))
+    .options(defer(Job.description, raiseload=True))
+)
+
+
+class FeedItem(NamedTuple):
+    job: Job
+    application_status: ApplicationStatus | None
+    distance_km: float
+
+
+@cache
+def build_feed_statement(*, has_category: bool, has_pay_filter: bool) -> RingStatement:
+    conditions = [
+        # A literal, because a prepared statement cannot match a parameter to a partial index.
+        Job.status == literal_column("'open'"),
+        Job.expires_at > bindparam("now"),
+        Job.owner_id != bindparam("viewer_id"),
+    ]
+    if has_category:
+        conditions.append(Job.category == bindparam("category"))
+    if has_pay_filter:
+        conditions.append(Job.pay_period == bindparam("pay_period"))
+        conditions.append(Job.budget_max >= bindparam("min_pay"))
+    return build_ring_statement(Job, Job.id, lambda _: conditions)
+
+
+async def find_nearby_jobs(
+    session: AsyncSession, professional: User, query: JobFeedQuery
+) -> Page[FeedItem]:
+    profile = await get_profile(session, professional)
+    statement = build_feed_statement(
+        has_category=query.category is not None,
+        has_pay_filter=query.min_pay is not None or query.pay_period is not None,
+    )
+    page = await find_nearby(
+        session,
+        statement,
+        {
+            "now": get_current_time(),
+            "viewer_id": professional.id,
+            "category": query.category,
+            "pay_period": query.pay_period or PayPeriod.MONTH,
+            "min_pay": query.min_pay or 0,
+        },
+        origin=profile.cell_center,
+        max_distance_km=min(profile.radius_km, query.max_distance_km or profile.radius_km),
+        cursor=query.cursor,
+    )
+    rows = await session.execute(
+        FEED_ROWS_STATEMENT,
+        {"viewer_id": professional.id, "job_ids": [match.id for match in page.items]},
+    )
+    distances_km = {match.id: match.distance_km for match in page.items}
+    items = [FeedItem(job, status, distances_km[job.id]) for job, status in rows]
+    items.sort(key=lambda item: (item.distance_km, item.job.id))
+    return Page(items, page.next_cursor)

@@ -1,0 +1,57 @@
+from aangan.geo.cells import approximate_location, round_distance_km
+from aangan.geo.schemas import Location
+from aangan.jobs.feed import FeedItem
+from aangan.jobs.queries import ApplicantCounts, JobView
+from aangan.jobs.schemas import FeedJob, JobResponse, JobSummary, OwnedJob
+from aangan.models import Job, User
+from aangan.schemas.fields import PartyResponse, Schedule
+
+
+def build_job_summary(job: Job) -> JobSummary:
+    return JobSummary(
+        id=job.id,
+        category=job.category,
+        title=job.title,
+        skills=job.skills,
+        budget_min=job.budget_min,
+        budget_max=job.budget_max,
+        pay_period=job.pay_period,
+        schedule=Schedule.model_validate(job.schedule),
+        area_label=job.area_label,
+        approximate_location=Location.model_validate(approximate_location(job.location)),
+        status=job.effective_status,
+        created_at=job.created_at,
+        expires_at=job.expires_at,
+    )
+
+
+def build_feed_job(item: FeedItem) -> FeedJob:
+    return FeedJob(
+        **dict(build_job_summary(item.job)),
+        distance_km=round_distance_km(item.distance_km),
+        application_status=item.application_status,
+    )
+
+
+def build_owned_job(job: Job, counts: ApplicantCounts) -> OwnedJob:
+    return OwnedJob(
+        **dict(build_job_summary(job)),
+        applicant_count=counts.total_count,
+        unread_applicant_count=counts.unread_count,
+    )
+
+
+def build_job_response(view: JobView, viewer: User) -> JobResponse:
+    job = view.job
+    is_party = viewer.id in (job.owner_id, job.hired_user_id)
+    return JobResponse(
+        **dict(build_job_summary(job)),
+        description=job.description,
+        owner=PartyResponse.model_validate(job.owner),
+        location=Location.model_validate(job.location) if is_party else None,
+        address_line=job.address_line if is_party else None,
+        hired_user_id=job.hired_user_id if is_party else None,
+        distance_km=None if view.distance_km is None else round_distance_km(view.distance_km),
+        application_id=view.application_id,
+        has_applications=view.has_applications,
+    )

@@ -1,0 +1,46 @@
+"""SQLAlchemy models. Importing this package registers every table on `Base.metadata`."""
+
+from aangan.models.agreements import Agreement, AgreementStatus
+from aangan.models.applications import (
+    ACTIVE_APPLICATION_STATUSES,
+    Application,
+    ApplicationStatus,
+    RejectionReason,
+)
+from aangan.models.auth import AuthSession, OtpFailure, OtpRequest
+from aangan.models.base import Base
+from aangan.models.enums import Category, Language, PayPeriod
+from aangan.models.jobs import Job, JobInvitation, JobStatus
+from aangan.models.notifications import DevicePlatform, DeviceToken, Notification, NotificationKind
+from aangan.models.outbox import OutboxPush, OutboxRecord
+from aangan.models.professionals import KycStatus, ProfessionalProfile
+from aangan.models.users import Role, User
+
+__all__ = [
+    "ACTIVE_APPLICATION_STATUSES",
+    "Agreement",
+    "AgreementStatus",
+    "Application",
+    "ApplicationStatus",
+    "AuthSession",
+    "Base",
+    "Category",
+    "DevicePlatform",
+    "DeviceToken",
+    "Job",
+    "JobInvitation",
+    "JobStatus",
+    "KycStatus",
+    "Language",
+    "Notification",
+    "NotificationKind",
+    "OtpFailure",
+    "OtpRequest",
+    "OutboxPush",
+    "OutboxRecord",
+    "PayPeriod",
+    "ProfessionalProfile",
+    "RejectionReason",
+    "Role",
+    "User",
+]

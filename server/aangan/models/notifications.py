@@ -1,0 +1,71 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from aangan.models.agreements import Agreement
+from aangan.models.applications import RejectionReason
+from aangan.models.base import Record
+from aangan.models.jobs import Job
+from aangan.models.users import User
+
+
+class NotificationKind(StrEnum):
+    APPLICATION = auto()
+    APPLICATION_SHORTLISTED = auto()
+    APPLICATION_REJECTED = auto()
+    AGREEMENT_SENT = auto()
+    AGREEMENT_ACCEPTED = auto()
+    AGREEMENT_DECLINED = auto()
+    AGREEMENT_WITHDRAWN = auto()
+    JOB_INVITATION = auto()
+    JOB_EXPIRING = auto()
+
+
+class Notification(Record):
+    """Stores a kind and ids, never a name: the text is rendered when it is read or pushed."""
+
+    __tablename__ = "notifications"
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index("ix_notifications_unread", "user_id", postgresql_where="NOT is_read"),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    kind: Mapped[NotificationKind]
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    job_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("jobs.id", ondelete="SET NULL"), index=True
+    )
+    agreement_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("agreements.id", ondelete="CASCADE"), index=True
+    )
+    rejection_reason: Mapped[RejectionReason | None]
+    is_read: Mapped[bool] = mapped_column(default=False)
+
+    user: Mapped[User] = relationship(foreign_keys=user_id, lazy="raise")
+    actor: Mapped[User | None] = relationship(foreign_keys=actor_id, lazy="raise")
+    job: Mapped[Job | None] = relationship(lazy="raise")
+    agreement: Mapped[Agreement | None] = relationship(lazy="raise")
+
+    @property
+    def ref_id(self) -> UUID | None:
+        return self.agreement_id or self.job_id
+
+
+class DevicePlatform(StrEnum):
+    ANDROID = auto()
+    IOS = auto()
+
+
+class DeviceToken(Record):
+    """A push token. It belongs to one login and is deleted with it."""
+
+    __tablename__ = "device_tokens"
+
+    auth_session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("auth_sessions.id", ondelete="CASCADE"), unique=True
+    )
+    token: Mapped[str] = mapped_column(unique=True)
+    platform: Mapped[DevicePlatform]

@@ -1,0 +1,46 @@
+from datetime import datetime
+from enum import StrEnum, auto
+
+from sqlalchemy import CheckConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aangan.models.base import Point, Record
+from aangan.models.enums import Language
+
+
+class Role(StrEnum):
+    HOMEOWNER = auto()
+    PROFESSIONAL = auto()
+
+
+class User(Record):
+    """An account. The role, name and location are null until onboarding ends."""
+
+    __tablename__ = "users"
+    __table_args__ = (
+        CheckConstraint(
+            "role IS NULL OR num_nulls(display_name, lat, lng, area_label, terms_accepted_at) = 0",
+            name="onboarding_complete",
+        ),
+    )
+
+    phone_hash: Mapped[str | None] = mapped_column(unique=True)
+    role: Mapped[Role | None]
+    display_name: Mapped[str | None]
+    language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    area_label: Mapped[str | None]
+    address_line: Mapped[str] = mapped_column(default="")
+    terms_accepted_at: Mapped[datetime | None]
+
+    @property
+    def location(self) -> Point | None:
+        if self.lat is None or self.lng is None:
+            return None
+        return Point(self.lat, self.lng)
+
+    def require_location(self) -> Point:
+        if self.location is None:
+            raise ValueError(f"user {self.id} has no location before onboarding")
+        return self.location

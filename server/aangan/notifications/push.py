@@ -1,0 +1,40 @@
+"""Device tokens and the outbox records addressed to them."""
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aangan.database import acquire_advisory_lock
+from aangan.models import AuthSession, DevicePlatform, DeviceToken, Notification, OutboxPush
+
+
+async def save_device_token(
+    session: AsyncSession, auth_session: AuthSession, token: str, platform: DevicePlatform
+) -> None:
+    """Make `token` the login's only token, and the login the token's only owner."""
+    await acquire_advisory_lock(session, f"device_token:{token}")
+    is_same_login = DeviceToken.auth_session_id == auth_session.id
+    is_same_token = DeviceToken.token == token
+    # A row that matches both is kept, because deleting it would delete its pending pushes.
+    await session.execute(
+        delete(DeviceToken).where(is_same_login | is_same_token, ~(is_same_login & is_same_token))
+    )
+    await session.execute(
+        insert(DeviceToken)
+        .values(auth_session_id=auth_session.id, token=token, platform=platform)
+        .on_conflict_do_nothing()
+    )
+
+
+async def enqueue_pushes(session: AsyncSession, notification: Notification) -> None:
+    # FOR KEY SHARE prevents a concurrent sign-out from deleting a token before the insert.
+    device_token_ids = await session.scalars(
+        select(DeviceToken.id)
+        .join(AuthSession)
+        .where(AuthSession.user_id == notification.user_id)
+        .with_for_update(read=True, key_share=True, of=DeviceToken)
+    )
+    session.add_all(
+        OutboxPush(notification_id=notification.id, device_token_id=device_token_id)
+        for device_token_id in device_token_ids
+    )

@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aangan.models import Notification, User
+from aangan.notifications.push import enqueue_pushes
+from aangan.notifications.responses import NOTIFICATION_LOAD_OPTIONS
+from aangan.pagination import Page, fetch_newest_page
+
+
+async def send_notification(session: AsyncSession, notification: Notification) -> None:
+    """Store `notification` and enqueue its pushes in the caller's transaction."""
+    session.add(notification)
+    await session.flush()
+    await enqueue_pushes(session, notification)
+
+
+async def list_notifications(
+    session: AsyncSession, user: User, cursor: str | None
+) -> Page[Notification]:
+    statement = (
+        select(Notification)
+        .where(Notification.user_id == user.id)
+        .options(*NOTIFICATION_LOAD_OPTIONS)
+    )
+    return await fetch_newest_page(session, Notification, statement, cursor)
+
+
+async def count_unread_notifications(session: AsyncSession, user: User) -> int:
+    statement = select(func.count()).where(Notification.user_id == user.id, ~Notification.is_read)
+    return (await session.execute(statement)).scalar_one()
+
+
+async def mark_notifications_read(
+    session: AsyncSession, user: User, notification_ids: list[UUID] | None
+) -> None:
+    statement = update(Notification).where(Notification.user_id == user.id, ~Notification.is_read)
+    if notification_ids is not None:
+        statement = statement.where(Notification.id.in_(notification_ids))
+    await session.execute(statement.values(is_read=True))

@@ -1,0 +1,30 @@
+from functools import partial
+
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from aangan.context import AppContext
+from aangan.models import DeviceToken, Notification, OutboxPush
+from aangan.notifications.responses import NOTIFICATION_LOAD_OPTIONS, build_notification_response
+from aangan.outbox.service import deliver_due_records
+from aangan.providers.push import PushPayload, PushSender
+
+
+async def deliver_pushes(context: AppContext) -> None:
+    deliver_record = partial(deliver_push, context.providers.push_sender)
+    await deliver_due_records(context.session_factory, OutboxPush, deliver_record)
+
+
+async def deliver_push(sender: PushSender | None, session: AsyncSession, push: OutboxPush) -> None:
+    if sender is None:
+        return
+    device_token = await session.get_one(DeviceToken, push.device_token_id)
+    notification = await session.get_one(
+        Notification,
+        push.notification_id,
+        options=[*NOTIFICATION_LOAD_OPTIONS, joinedload(Notification.user)],
+    )
+    response = build_notification_response(notification, notification.user.language)
+    data = response.model_dump(mode="json", include={"id", "kind", "ref_id"}, exclude_none=True)
+    payload = PushPayload(response.title, response.body, data)
+    await sender.send_push(device_token.token, device_token.platform, payload)

@@ -1,0 +1,14 @@
+from aangan.geo.cells import round_distance_km
+from aangan.models import ProfessionalProfile
+from aangan.professionals.schemas import ProfessionalResponse, ProfileResponse
+
+
+def build_professional_response(
+    profile: ProfessionalProfile, distance_km: float | None
+) -> ProfessionalResponse:
+    return ProfessionalResponse(
+        **dict(ProfileResponse.model_validate(profile)),
+        id=profile.user_id,
+        display_name=profile.user.display_name,
+        distance_km=None if distance_km is None else round_distance_km(distance_km),
+    )

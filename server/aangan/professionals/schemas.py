@@ -1,0 +1,54 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from aangan.models import Category, Language, PayPeriod
+from aangan.models.professionals import MAX_RADIUS_KM
+from aangan.schemas.base import PageResponse, Schema
+from aangan.schemas.fields import DEDUPLICATED, Rupees, Schedule, Skills
+
+
+class ProfileRequest(Schema):
+    categories: Annotated[list[Category], Field(min_length=1), DEDUPLICATED]
+    skills: Skills
+    experience_years: int = Field(ge=0, le=60, strict=True)
+    spoken_languages: Annotated[list[Language], DEDUPLICATED]
+    availability: Schedule
+    expected_pay: Rupees
+    pay_period: PayPeriod
+    radius_km: int = Field(ge=1, le=MAX_RADIUS_KM, strict=True)
+
+
+class ProfessionalSearchQuery(Schema):
+    category: Category | None = None
+    job_id: UUID | None = None
+    """Search from this open job of the caller instead of from their home."""
+    cursor: str | None = None
+
+
+class ProfileResponse(Schema):
+    """`availability` and `expectedPay` are null until the profile is first saved."""
+
+    categories: list[Category]
+    skills: list[str]
+    experience_years: int
+    spoken_languages: list[Language]
+    availability: Schedule | None
+    expected_pay: int | None
+    pay_period: PayPeriod
+    radius_km: int
+    is_complete: bool
+    is_verified: bool
+
+
+class ProfessionalResponse(ProfileResponse):
+    """A professional as a homeowner sees them: without a pin, area or address."""
+
+    id: UUID
+    display_name: str | None
+    distance_km: float | None
+
+
+class ProfessionalPage(PageResponse[ProfessionalResponse]):
+    pass

@@ -1,0 +1,1 @@
+"""Request and response building blocks that several domains share."""

@@ -1,0 +1,34 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aangan.clock import get_current_time
+from aangan.database import lock_and_reload
+from aangan.errors import ConflictError, ErrorCode
+from aangan.models import User
+from aangan.professionals.service import sync_profile
+from aangan.users.schemas import OnboardingRequest, UserUpdateRequest
+
+
+async def complete_onboarding(
+    session: AsyncSession, user: User, request: OnboardingRequest
+) -> None:
+    """Set the role and details. A retry succeeds, but cannot change the role."""
+    await lock_and_reload(session, user)
+    if user.role not in (None, request.role):
+        raise ConflictError(ErrorCode.ALREADY_ONBOARDED, f"role is already {user.role}")
+    user.role = request.role
+    user.terms_accepted_at = user.terms_accepted_at or get_current_time()
+    assign_details(user, request)
+    await sync_profile(session, user)
+
+
+async def update_user(session: AsyncSession, user: User, request: UserUpdateRequest) -> None:
+    await lock_and_reload(session, user)
+    assign_details(user, request)
+    await sync_profile(session, user)
+
+
+def assign_details(user: User, request: OnboardingRequest | UserUpdateRequest) -> None:
+    field_names = {"display_name", "language", "area_label", "address_line"}
+    user.assign_columns(request.model_dump(include=field_names, exclude_none=True, by_alias=False))
+    if request.location is not None:
+        user.lat, user.lng = request.location.to_point()

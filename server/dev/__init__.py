@@ -1,0 +1,1 @@
+"""Development tooling: the entry point with fake providers, seed data and database utilities."""

@@ -1,0 +1,38 @@
+"""Dev entry point: the production app and worker with fake providers and the `/dev` routes."""
+
+from threading import Thread
+
+from celery.beat import EmbeddedService
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from aangan.app import create_app
+from aangan.context import AppContext
+from aangan.providers import Providers
+from aangan.worker import create_worker
+from dev.fakes import FakePushSender, FakeSmsSender
+from dev.router import create_dev_router
+from dev.settings import DevSettings
+
+
+def create_dev_app(settings: DevSettings) -> FastAPI:
+    sms_sender = FakeSmsSender()
+    push_sender = FakePushSender()
+    app = create_app(settings, Providers(sms_sender=sms_sender, push_sender=push_sender))
+    app.include_router(create_dev_router(sms_sender, push_sender))
+    # The screenshot script loads the app in a browser, from another local port.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app
+
+
+def start_worker_threads(context: AppContext) -> None:
+    """Run Celery's worker and scheduler in this process, so that they share the API's fakes."""
+    worker = create_worker(context.settings, context.providers)
+    worker.conf.broker_transport_options = {"polling_interval": 0.2}
+    Thread(target=worker.WorkController(pool_cls="solo").start, daemon=True).start()
+    EmbeddedService(worker, thread=True, scheduler_cls="celery.beat:Scheduler").start()

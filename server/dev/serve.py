@@ -1,0 +1,49 @@
+"""Prepares the database, then runs the dev API and worker: `python -m dev.serve`."""
+
+import argparse
+import asyncio
+import signal
+import sys
+from contextlib import ExitStack
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import uvicorn
+
+from dev.database import create_temporary_database, prepare_database
+from dev.main import create_dev_app, start_worker_threads
+from dev.seed import seed_database
+from dev.settings import DevSettings
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument(
+        "--temporary", action="store_true", help="use a new database and drop it on exit"
+    )
+    parser.add_argument("--seed", action=argparse.BooleanOptionalAction, default=True)
+    return parser.parse_args()
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    settings = DevSettings()
+    # uvicorn re-raises SIGTERM after shutdown; the default handler would skip the cleanup.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    with ExitStack() as stack:
+        if arguments.temporary:
+            settings.database_url = stack.enter_context(create_temporary_database())
+            settings.data_directory = Path(stack.enter_context(TemporaryDirectory()))
+        else:
+            prepare_database(settings.database_url)
+        if arguments.seed:
+            asyncio.run(seed_database(settings))
+
+        app = create_dev_app(settings)
+        start_worker_threads(app.state.context)
+        # The access log is off because the path of /dev/otp-codes holds a phone number.
+        uvicorn.run(app, host=settings.api_host, port=settings.port, access_log=False)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,98 @@
+from datetime import UTC, datetime
+
+import pytest
+import time_machine
+from hypothesis import HealthCheck
+from hypothesis import settings as hypothesis_settings
+
+from aangan.app import create_app
+from aangan.models import Base
+from aangan.providers import Providers
+from dev.database import create_temporary_database
+from dev.fakes import FakePushSender, FakeSmsSender
+from dev.settings import DevSettings
+from tests.support.clients import ApiClient
+from tests.support.factories import (
+    create_application,
+    create_homeowner,
+    create_job,
+    create_professional,
+    create_sent_agreement,
+)
+
+hypothesis_settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
+)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return DevSettings(database_url=database_url, data_directory=tmp_path)
+
+
+@pytest.fixture
+def providers():
+    return Providers(sms_sender=FakeSmsSender(), push_sender=FakePushSender())
+
+
+@pytest.fixture
+async def app(settings, providers):
+    """The application on an empty database. Requests commit, as they do in production."""
+    app = create_app(settings, providers)
+    async with app.router.lifespan_context(app):
+        async with app.state.context.session_factory.begin() as session:
+            for table in reversed(Base.metadata.sorted_tables):
+                await session.execute(table.delete())
+        yield app
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+def clock():
+    """A running clock that a test advances with `clock.shift` or sets with `clock.move_to`."""
+    with time_machine.travel(datetime.now(UTC)) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return ApiClient(app)
+
+
+@pytest.fixture
+async def homeowner(app):
+    return await create_homeowner(app)
+
+
+@pytest.fixture
+async def professional(app):
+    return await create_professional(app)
+
+
+@pytest.fixture
+async def job(homeowner):
+    return await create_job(homeowner)
+
+
+@pytest.fixture
+async def application(professional, job):
+    return await create_application(professional, job)
+
+
+@pytest.fixture
+async def sent_agreement(homeowner, application):
+    return await create_sent_agreement(homeowner, application)

@@ -1,8 +1,11 @@
 """Dev entry point: the production app and worker with fake providers and the `/dev` routes."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from threading import Thread
 
-from celery.beat import EmbeddedService
+from celery.beat import Scheduler, Service
+from celery.contrib.testing.worker import start_worker
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -30,9 +33,11 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     return app
 
 
-def start_worker_threads(context: AppContext) -> None:
+@contextmanager
+def run_worker_threads(context: AppContext) -> Iterator[None]:
     """Run Celery's worker and scheduler in this process, so that they share the API's fakes."""
     worker = create_worker(context.settings, context.providers)
     worker.conf.broker_transport_options = {"polling_interval": 0.2}
-    Thread(target=worker.WorkController(pool_cls="solo").start, daemon=True).start()
-    EmbeddedService(worker, thread=True, scheduler_cls="celery.beat:Scheduler").start()
+    with start_worker(worker, loglevel="WARNING", perform_ping_check=False):
+        Thread(target=Service(worker, scheduler_cls=Scheduler).start, daemon=True).start()
+        yield

@@ -11,7 +11,7 @@ from tempfile import TemporaryDirectory
 import uvicorn
 
 from dev.database import create_temporary_database, prepare_database
-from dev.main import create_dev_app, start_worker_threads
+from dev.main import create_dev_app, run_worker_threads
 from dev.seed import seed_database
 from dev.settings import DevSettings
 
@@ -40,7 +40,7 @@ def main() -> None:
             asyncio.run(seed_database(settings))
 
         app = create_dev_app(settings)
-        start_worker_threads(app.state.context)
+        stack.enter_context(run_worker_threads(app.state.context))
         # The access log is off because the path of /dev/otp-codes holds a phone number.
         uvicorn.run(app, host=settings.api_host, port=settings.port, access_log=False)
 

@@ -1,4 +1,4 @@
-"""Rate limits on OTP requests and attempts. Callers hold the advisory lock on `phone_hash`."""
+"""Rate limits on OTP requests and attempts. Callers hold an advisory lock on each hash."""
 
 from datetime import timedelta
 

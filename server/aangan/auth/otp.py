@@ -34,6 +34,7 @@ async def send_otp(context: AppContext, phone_number: str, ip_address: str) -> N
     ip_address_hash = compute_keyed_hash(context.settings, ip_address)
     async with context.session_factory.begin() as session:
         await acquire_advisory_lock(session, phone_hash)
+        await acquire_advisory_lock(session, ip_address_hash)
         await check_request_limits(session, context.settings, phone_hash, ip_address_hash)
         otp_request = OtpRequest(
             phone_hash=phone_hash,

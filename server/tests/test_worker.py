@@ -1,0 +1,65 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+from celery.beat import Scheduler
+
+from aangan.models import OtpRequest
+from aangan.worker import create_worker
+from tests.support.factories import create_application
+from tests.support.records import count_rows
+from tests.support.requests import (
+    get_application_state,
+    list_notification_kinds,
+    register_device_token,
+)
+
+
+@pytest.fixture
+def scheduler(settings, providers, clock):
+    """Celery's scheduler, which runs each due task itself instead of sending it to a broker."""
+    worker = create_worker(settings, providers)
+    worker.conf.task_always_eager = True
+    return Scheduler(worker)
+
+
+async def run_due_tasks(scheduler):
+    # tick() runs at most one task. A task calls asyncio.run, so it needs another thread.
+    for _ in scheduler.schedule:
+        await asyncio.to_thread(scheduler.tick)
+
+
+async def test_schedule_delivers_push_after_two_seconds(
+    scheduler, providers, clock, homeowner, professional, job
+):
+    await register_device_token(homeowner, "device-token")
+    await create_application(professional, job)
+    clock.shift(timedelta(seconds=2))
+
+    await run_due_tasks(scheduler)
+
+    assert [push.token for push in providers.push_sender.sent_pushes] == ["device-token"]
+
+
+async def test_schedule_expires_jobs(scheduler, clock, professional, application):
+    clock.shift(timedelta(days=30))
+
+    await run_due_tasks(scheduler)
+
+    assert await get_application_state(professional, application) == ("rejected", "job_expired")
+
+
+async def test_schedule_sends_expiry_reminders(scheduler, clock, homeowner, job):
+    clock.shift(timedelta(days=28))
+
+    await run_due_tasks(scheduler)
+
+    assert await list_notification_kinds(homeowner) == ["job_expiring"]
+
+
+async def test_schedule_deletes_stale_otp_records(scheduler, context, clock, homeowner):
+    clock.shift(timedelta(days=2))
+
+    await run_due_tasks(scheduler)
+
+    assert await count_rows(context, OtpRequest) == 0

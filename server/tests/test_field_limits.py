@@ -74,11 +74,18 @@ def test_schedule_sorts_and_deduplicates_days():
 
 
 def test_text_length_counts_code_points_after_normalization_and_trimming():
-    decomposed_vowel_signs = "\u0bc6\u0bbe" * 300
+    decomposed_syllables = "\u0b95\u0bc6\u0bbe" * 150
 
-    request = ApplicationRequest(note=f"\ufeff {decomposed_vowel_signs}\u00a0\n")
+    request = ApplicationRequest(note=f"\ufeff {decomposed_syllables}\u00a0\n")
 
-    assert request.note == "\u0bca" * 300
+    assert request.note == "\u0b95\u0bca" * 150
+
+
+# U+0F73 has combining class 0, but decomposes into two marks that normalization reorders.
+@pytest.mark.parametrize("mark", ["\u0301", "\u0f73"])
+def test_text_rejects_long_run_of_combining_marks(mark):
+    with pytest.raises(ValidationError, match="consecutive combining marks"):
+        ApplicationRequest(note="a" + mark * 31)
 
 
 def test_multiline_text_keeps_line_breaks():

@@ -18,6 +18,19 @@ TRIMMED_CHARACTERS = (
     "\u200b\u2028\u2029\u202f\u205f\u3000\ufeff"
 )
 LINE_BREAK_OR_TAB = re.compile(r"[\t\r\n\u2028\u2029]")
+# The limit of Unicode's Stream-Safe Text Format (UAX #15), far above any language's needs.
+MAX_CONSECUTIVE_MARKS = 30
+
+
+def check_combining_marks(text: str) -> None:
+    """Reject a long run of combining marks, which NFC normalization sorts in quadratic time."""
+    major_categories = "".join(unicodedata.category(character)[0] for character in text)
+    if "M" * (MAX_CONSECUTIVE_MARKS + 1) in major_categories:
+        raise PydanticCustomError(
+            "forbidden_character",
+            "Text must not contain more than {max_count} consecutive combining marks",
+            {"max_count": MAX_CONSECUTIVE_MARKS},
+        )
 
 
 def normalize_text(value: object) -> str:
@@ -29,6 +42,7 @@ def normalize_text(value: object) -> str:
             "Text must not contain {code_point}",
             {"code_point": f"U+{ord(match.group()):04X}"},
         )
+    check_combining_marks(value)
     return unicodedata.normalize("NFC", value).strip(TRIMMED_CHARACTERS)
 
 

@@ -10,6 +10,9 @@ from starlette.exceptions import HTTPException
 from aangan.errors import ApiError, ErrorCode, InvalidInputError
 from aangan.schemas.base import Schema
 
+# Each invalid list item is one error, so an unlimited report can be 80 times the request's size.
+MAX_REPORTED_ERRORS = 50
+
 
 class ErrorResponse(Schema):
     code: ErrorCode
@@ -27,7 +30,7 @@ def build_error_response(error: ApiError) -> JSONResponse:
 def convert_validation_error(error: RequestValidationError) -> ApiError:
     field_errors = {}
     messages = []
-    for detail in error.errors():
+    for detail in error.errors()[:MAX_REPORTED_ERRORS]:
         source, *field_path = detail["loc"]
         field_name = ".".join(map(str, field_path)) or source
         field_errors[field_name] = detail["type"]

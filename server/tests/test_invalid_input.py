@@ -6,8 +6,11 @@ from uuid import uuid4
 
 import pytest
 
+from aangan.error_handlers import MAX_REPORTED_ERRORS
 from tests.support.clients import parse_error
+from tests.support.factories import build_profile_body
 from tests.support.operations import PROFESSIONAL_OPERATIONS, list_field_paths, list_operations
+from tests.support.requests import parse_invalid_fields
 
 
 @pytest.fixture
@@ -100,6 +103,14 @@ async def test_oversized_body_without_content_length_is_rejected(anonymous_clien
     response = await anonymous_client.post("/auth/otp/request", content=generate_chunks())
 
     assert response.status_code == 413
+
+
+async def test_validation_error_reports_limited_number_of_fields(professional):
+    body = build_profile_body(skills=[""] * 60)
+
+    response = await professional.put("/me/professional-profile", json=body)
+
+    assert len(parse_invalid_fields(response)) == MAX_REPORTED_ERRORS
 
 
 async def test_unknown_path_returns_error_body(anonymous_client):

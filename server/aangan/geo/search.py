@@ -106,6 +106,39 @@ def generate_outer_radii(start_km: float, max_distance_km: float) -> Iterator[fl
     yield max_distance_km
 
 
+def decode_position(cursor: str | None) -> NearbyMatch:
+    return START_POSITION if cursor is None else decode_cursor(DISTANCE_CURSOR, cursor)
+
+
+async def fetch_ring(
+    session: AsyncSession,
+    statement: RingStatement,
+    parameters: Mapping[str, object],
+    *,
+    center: Point,
+    after: NearbyMatch,
+    outer_radius_km: float,
+    row_limit: int,
+) -> list[NearbyMatch]:
+    """Return the nearest `row_limit` rows that sort after `after`, within `outer_radius_km`."""
+    ranges = cover_circle(center, outer_radius_km)
+    rows = await session.execute(
+        statement,
+        {
+            **parameters,
+            "origin_lat": center.lat,
+            "origin_lng": center.lng,
+            "range_starts": [start for start, _ in ranges],
+            "range_ends": [end for _, end in ranges],
+            "after_distance_km": after.distance_km,
+            "after_id": after.id,
+            "outer_radius_km": outer_radius_km,
+            "row_limit": row_limit,
+        },
+    )
+    return [NearbyMatch(*row) for row in rows]
+
+
 async def find_nearby(
     session: AsyncSession,
     statement: RingStatement,
@@ -117,25 +150,18 @@ async def find_nearby(
 ) -> Page[NearbyMatch]:
     """Return one page of the rows within `max_distance_km`, ordered by distance and id."""
     center = snap_to_cell_center(origin)
-    position = START_POSITION if cursor is None else decode_cursor(DISTANCE_CURSOR, cursor)
+    position = decode_position(cursor)
     matches: list[NearbyMatch] = []
     for outer_radius_km in generate_outer_radii(position.distance_km, max_distance_km):
-        ranges = cover_circle(center, outer_radius_km)
-        rows = await session.execute(
+        matches += await fetch_ring(
+            session,
             statement,
-            {
-                **parameters,
-                "origin_lat": center.lat,
-                "origin_lng": center.lng,
-                "range_starts": [start for start, _ in ranges],
-                "range_ends": [end for _, end in ranges],
-                "after_distance_km": position.distance_km,
-                "after_id": position.id,
-                "outer_radius_km": outer_radius_km,
-                "row_limit": PAGE_SIZE + 1 - len(matches),
-            },
+            parameters,
+            center=center,
+            after=position,
+            outer_radius_km=outer_radius_km,
+            row_limit=PAGE_SIZE + 1 - len(matches),
         )
-        matches += [NearbyMatch(*row) for row in rows]
         if len(matches) > PAGE_SIZE:
             items = matches[:PAGE_SIZE]
             return Page(items, encode_cursor(DISTANCE_CURSOR, items[-1]))

@@ -27,12 +27,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from aangan.geo.cells import apply_haversine, snap_to_cell_center
-from aangan.geo.coverage import cover_circle
+from aangan.geo.coverage import compute_bounding_box, cover_circle
 from aangan.models.base import GeohashCellMixin, Point
 from aangan.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
 
 FIRST_RING_WIDTH_KM = 0.25
 RING_GROWTH_FACTOR = 3
+# Keeps a row at exactly the outer radius inside the bounding box despite floating-point error.
+ROUNDING_MARGIN_KM = 1e-6
 
 
 class NearbyMatch(NamedTuple):
@@ -56,12 +58,10 @@ def build_ring_statement(
     `build_conditions` receives the distance expression. Its conditions can also use the bind
     parameter `after_distance_km`, the ring's inner radius.
     """
+    origin_lat = bindparam("origin_lat", type_=Double)
+    origin_lng = bindparam("origin_lng", type_=Double)
     distance_km: ColumnElement[float] = apply_haversine(
-        func,
-        bindparam("origin_lat", type_=Double),
-        bindparam("origin_lng", type_=Double),
-        model.cell_lat,
-        model.cell_lng,
+        func, origin_lat, origin_lng, model.cell_lat, model.cell_lng
     )
     row_limit = bindparam("row_limit", type_=Integer)
     last_position = tuple_(
@@ -80,6 +80,10 @@ def build_ring_statement(
         .where(
             model.geohash >= ranges.c.range_start,
             model.geohash < ranges.c.range_end,
+            # The ranges extend far beyond the ring, and its bounding box rejects most of those
+            # rows without the haversine. With BETWEEN, PostgreSQL would replan every execution.
+            func.abs(model.cell_lat - origin_lat) <= bindparam("max_lat_delta", type_=Double),
+            func.abs(model.cell_lng - origin_lng) <= bindparam("max_lng_delta", type_=Double),
             distance_km <= bindparam("outer_radius_km", type_=Double),
             tuple_(distance_km, id_column) > last_position,
             *build_conditions(distance_km),
@@ -122,12 +126,15 @@ async def fetch_ring(
 ) -> list[NearbyMatch]:
     """Return the nearest `row_limit` rows that sort after `after`, within `outer_radius_km`."""
     ranges = cover_circle(center, outer_radius_km)
+    box = compute_bounding_box(center, outer_radius_km + ROUNDING_MARGIN_KM)
     rows = await session.execute(
         statement,
         {
             **parameters,
             "origin_lat": center.lat,
             "origin_lng": center.lng,
+            "max_lat_delta": box.max_lat - center.lat,
+            "max_lng_delta": box.max_lon - center.lng,
             "range_starts": [start for start, _ in ranges],
             "range_ends": [end for _, end in ranges],
             "after_distance_km": after.distance_km,

@@ -1,9 +1,9 @@
-import asyncio
 from uuid import uuid4
 
 import pytest
 
 from tests.support.clients import parse_error, parse_success
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import build_terms, create_application, create_draft, create_job
 from tests.support.requests import list_ids, list_notification_kinds, parse_invalid_fields
 
@@ -45,7 +45,7 @@ async def test_application_links_owner_to_draft(homeowner, application, draft):
 async def test_concurrent_retries_create_one_draft(homeowner, application):
     agreement_id = str(uuid4())
 
-    responses = await asyncio.gather(
+    responses = await run_concurrently(
         *(post_draft(homeowner, application, agreement_id) for _ in range(4))
     )
 

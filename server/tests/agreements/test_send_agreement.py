@@ -1,4 +1,3 @@
-import asyncio
 from datetime import datetime, timedelta
 
 import pytest
@@ -6,6 +5,7 @@ from sqlalchemy import delete
 
 from aangan.models import Job
 from tests.support.clients import parse_error, parse_success
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import (
     accept_agreement,
     create_application,
@@ -79,7 +79,7 @@ async def test_unsent_revision_keeps_sent_version(homeowner, application, sent_a
 async def test_concurrent_sends_leave_one_sent_version(homeowner, application):
     drafts = [await create_draft(homeowner, application) for _ in range(3)]
 
-    await asyncio.gather(*(post_send(homeowner, draft) for draft in drafts))
+    await run_concurrently(*(post_send(homeowner, draft) for draft in drafts))
 
     assert await get_statuses_by_version(homeowner) == {1: "superseded", 2: "superseded", 3: "sent"}
 

@@ -1,10 +1,10 @@
-import asyncio
 from uuid import UUID
 
 from sqlalchemy import update
 
 from aangan.models import Application, Job
 from tests.support.clients import parse_error, parse_success
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_application, create_job, offset_location
 from tests.support.records import count_rows, execute_statement
 from tests.support.requests import close_job, list_notification_kinds, parse_invalid_fields
@@ -34,7 +34,9 @@ async def test_create_application_is_idempotent(professional, job, application):
 
 
 async def test_concurrent_applications_make_one_row(context, homeowner, professional, job):
-    applications = await asyncio.gather(*(create_application(professional, job) for _ in range(8)))
+    applications = await run_concurrently(
+        *(create_application(professional, job) for _ in range(8))
+    )
 
     assert len({application["id"] for application in applications}) == 1
     assert await count_rows(context, Application) == 1

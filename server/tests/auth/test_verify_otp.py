@@ -1,10 +1,10 @@
-import asyncio
 from datetime import timedelta
 
 import pytest
 
 from aangan.models import OtpFailure
 from tests.support.clients import parse_error, parse_success
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import generate_phone_number, request_code
 from tests.support.otp import (
     PHONE_NUMBER,
@@ -58,7 +58,7 @@ async def test_verify_otp_rejects_used_code(anonymous_client, code):
 
 
 async def test_concurrent_verifications_use_code_once(anonymous_client, code):
-    responses = await asyncio.gather(*(post_code(anonymous_client, code) for _ in range(6)))
+    responses = await run_concurrently(*(post_code(anonymous_client, code) for _ in range(6)))
 
     assert sorted(response.status_code for response in responses) == [200] + [422] * 5
 
@@ -149,7 +149,7 @@ async def test_phone_formats_share_one_failure_count(anonymous_client, code):
 async def test_concurrent_failures_stop_at_five_attempts(anonymous_client, context, code):
     incorrect_code = derive_incorrect_code(code)
 
-    responses = await asyncio.gather(
+    responses = await run_concurrently(
         *(post_code(anonymous_client, incorrect_code) for _ in range(12))
     )
 
@@ -173,6 +173,6 @@ async def test_sign_in_keeps_daily_failure_count(app, anonymous_client, context,
         parse_success(await post_code(anonymous_client, code))
     incorrect_code = derive_incorrect_code(await resend_code(app, clock))
 
-    await asyncio.gather(*(post_code(anonymous_client, incorrect_code) for _ in range(4)))
+    await run_concurrently(*(post_code(anonymous_client, incorrect_code) for _ in range(4)))
 
     assert await count_rows(context, OtpFailure) == 20

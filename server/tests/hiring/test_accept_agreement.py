@@ -1,6 +1,5 @@
-import asyncio
-
 from tests.support.clients import parse_error
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import (
     HOME_LOCATION,
     accept_agreement,
@@ -84,7 +83,7 @@ async def test_concurrent_acceptances_make_one_hire(app, homeowner, job):
         agreement = await create_sent_agreement(homeowner, application)
         requests.append(professional.post(f"/agreements/{agreement['id']}/accept"))
 
-    responses = await asyncio.gather(*requests)
+    responses = await run_concurrently(*requests)
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
     page = await homeowner.get_json(f"/jobs/{job['id']}/applications")
@@ -96,7 +95,7 @@ async def test_concurrent_accept_and_withdraw_have_one_winner(
 ):
     path = f"/agreements/{sent_agreement['id']}"
 
-    acceptance, withdrawal = await asyncio.gather(
+    acceptance, withdrawal = await run_concurrently(
         professional.post(f"{path}/accept"), homeowner.post(f"{path}/withdraw")
     )
 

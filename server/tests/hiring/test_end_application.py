@@ -1,6 +1,5 @@
-import asyncio
-
 from tests.support.clients import parse_error, parse_success
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import accept_agreement
 from tests.support.requests import (
     get_agreement_status,
@@ -80,7 +79,7 @@ async def test_hired_application_cannot_be_withdrawn(professional, application, 
 async def test_concurrent_accept_and_reject_have_one_winner(
     homeowner, professional, application, sent_agreement
 ):
-    acceptance, rejection = await asyncio.gather(
+    acceptance, rejection = await run_concurrently(
         professional.post(f"/agreements/{sent_agreement['id']}/accept"),
         post_rejection(homeowner, application),
     )

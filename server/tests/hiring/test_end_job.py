@@ -1,10 +1,10 @@
-import asyncio
 from datetime import timedelta
 
 import pytest
 
 from aangan.hiring.tasks import expire_jobs
 from tests.support.clients import parse_success
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import (
     accept_agreement,
     create_application,
@@ -76,7 +76,7 @@ async def test_concurrent_close_and_apply_leave_no_active_application(app, homeo
     path = f"/jobs/{job['id']}/applications"
     professionals = [await create_professional(app) for _ in range(3)]
 
-    await asyncio.gather(
+    await run_concurrently(
         *(professional.post(path, json={}) for professional in professionals),
         close_job(homeowner, job),
     )
@@ -104,6 +104,6 @@ async def test_expire_jobs_skips_hired_job(context, clock, professional, job, se
 async def test_concurrent_expiry_tasks_notify_once(context, clock, professional, application):
     clock.shift(timedelta(days=30))
 
-    await asyncio.gather(*(expire_jobs(context) for _ in range(4)))
+    await run_concurrently(*(expire_jobs(context) for _ in range(4)))
 
     assert await list_notification_kinds(professional) == ["application_rejected"]

@@ -1,7 +1,7 @@
-import asyncio
 from datetime import datetime, timedelta
 
 from tests.support.clients import parse_error, parse_success
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import build_job_body, create_homeowner, create_job
 from tests.support.requests import close_job, list_ids, parse_invalid_fields
 
@@ -38,7 +38,7 @@ async def test_create_job_is_idempotent(homeowner, job):
 async def test_concurrent_retries_create_one_job(homeowner):
     body = build_job_body()
 
-    responses = await asyncio.gather(*(homeowner.post("/jobs", json=body) for _ in range(6)))
+    responses = await run_concurrently(*(homeowner.post("/jobs", json=body) for _ in range(6)))
 
     assert {parse_success(response)["id"] for response in responses} == {body["id"]}
     assert await list_ids(homeowner, "/me/jobs") == [body["id"]]

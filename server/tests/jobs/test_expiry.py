@@ -1,6 +1,5 @@
 """Expiry as the API reports it while the worker is down, renewal, and the reminder task."""
 
-import asyncio
 from datetime import datetime, timedelta
 
 import pytest
@@ -9,6 +8,7 @@ from aangan.clock import get_current_time
 from aangan.hiring.tasks import expire_jobs
 from aangan.jobs.tasks import send_expiry_reminders
 from tests.support.clients import parse_error, parse_success
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import accept_agreement
 from tests.support.requests import close_job, list_ids, list_notification_kinds
 
@@ -98,7 +98,7 @@ async def test_reminder_is_sent_in_last_three_days(
 async def test_concurrent_reminder_tasks_notify_once(context, clock, homeowner, job):
     clock.shift(timedelta(days=28))
 
-    await asyncio.gather(*(send_expiry_reminders(context) for _ in range(4)))
+    await run_concurrently(*(send_expiry_reminders(context) for _ in range(4)))
 
     assert await list_notification_kinds(homeowner) == ["job_expiring"]
 

@@ -1,8 +1,7 @@
-import asyncio
-
 import pytest
 
 from tests.support.clients import parse_error, parse_success
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_job, offset_location
 from tests.support.requests import close_job, list_notification_kinds, update_radius
 
@@ -28,7 +27,7 @@ async def test_invitation_notifies_professional(homeowner, professional, job):
 
 
 async def test_concurrent_invitations_notify_once(homeowner, professional, job):
-    responses = await asyncio.gather(
+    responses = await run_concurrently(
         *(post_invitation(homeowner, job, professional) for _ in range(4))
     )
 

@@ -1,4 +1,3 @@
-import asyncio
 from datetime import timedelta
 
 import pytest
@@ -7,6 +6,7 @@ from sqlalchemy import select
 from aangan.clock import get_current_time
 from aangan.models import User
 from tests.support.clients import parse_error, parse_success
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import build_onboarding_body, sign_in
 from tests.support.records import execute_statement
 from tests.support.requests import parse_invalid_fields
@@ -70,7 +70,7 @@ async def test_interrupted_onboarding_resumes_in_same_account(app, clock, new_us
 
 
 async def test_concurrent_onboarding_retries_succeed(new_user):
-    responses = await asyncio.gather(
+    responses = await run_concurrently(
         *(put_onboarding(new_user, role="professional") for _ in range(4))
     )
 
@@ -81,3 +81,11 @@ async def test_onboarding_cannot_change_role(homeowner):
     response = await put_onboarding(homeowner, role="professional")
 
     assert parse_error(response) == (409, "already_onboarded")
+
+
+async def test_concurrent_onboardings_set_one_role(new_user):
+    responses = await run_concurrently(
+        put_onboarding(new_user, role="homeowner"), put_onboarding(new_user, role="professional")
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]

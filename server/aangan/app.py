@@ -1,19 +1,27 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from typing import Any
 
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
-from starlette.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from aangan.agreements.router import router as agreements_router
 from aangan.applications.router import router as applications_router
 from aangan.auth.router import router as auth_router
+from aangan.chat.dispatcher import EventDispatcher
+from aangan.chat.frames import build_frame_schemas
+from aangan.chat.router import router as chat_router
+from aangan.chat.socket_router import router as socket_router
 from aangan.context import AppContext
 from aangan.database import create_engine, create_session_factory
 from aangan.error_handlers import ErrorResponse, register_error_handlers
 from aangan.health.router import router as health_router
 from aangan.hiring.router import router as hiring_router
 from aangan.jobs.router import router as jobs_router
+from aangan.media.formats import DOCUMENT_CONTENT_TYPES
+from aangan.media.router import router as media_router
+from aangan.moderation.router import router as moderation_router
 from aangan.notifications.router import router as notifications_router
 from aangan.professionals.router import router as professionals_router
 from aangan.providers import Providers
@@ -33,18 +41,36 @@ ROUTERS = (
     agreements_router,
     hiring_router,
     notifications_router,
+    chat_router,
+    socket_router,
+    media_router,
+    moderation_router,
 )
+
+
+class AanganApi(FastAPI):
+    def openapi(self) -> dict[str, Any]:
+        """Add the socket's frames to the components, so that their types are generated too."""
+        document = super().openapi()
+        components = document["components"]
+        components["schemas"] = dict(
+            sorted((build_frame_schemas() | components["schemas"]).items())
+        )
+        return document
 
 
 def create_app(settings: Settings, providers: Providers) -> FastAPI:
     engine = create_engine(settings.database_url, pool_size=DATABASE_POOL_SIZE, max_overflow=0)
+    context = AppContext(settings, providers, create_session_factory(engine))
+    dispatcher = EventDispatcher(context)
 
     @asynccontextmanager
     async def lifespan(_: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with dispatcher.run_tasks():
+            yield
         await engine.dispose()
 
-    app = FastAPI(
+    app = AanganApi(
         title="Aangan API",
         lifespan=lifespan,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
@@ -53,8 +79,13 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
-    app.state.context = AppContext(settings, providers, create_session_factory(engine))
-    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.state.context = context
+    app.state.dispatcher = dispatcher
+    app.add_middleware(
+        GZipMiddleware,
+        compresslevel=5,
+        exclude_content_types=DEFAULT_EXCLUDED_CONTENT_TYPES + DOCUMENT_CONTENT_TYPES,
+    )
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     register_error_handlers(app)
     for router in ROUTERS:

@@ -40,6 +40,16 @@ class ErrorCode(StrEnum):
     AGREEMENT_NOT_SENT = auto()
     START_DATE_IN_PAST = auto()
 
+    CONVERSATION_DAILY_LIMIT = auto()
+    USER_BLOCKED = auto()
+    USER_DELETED = auto()
+
+    MEDIA_NOT_FOUND = auto()
+    MEDIA_TOO_LARGE = auto()
+    MEDIA_TOO_MANY_PIXELS = auto()
+    MEDIA_UNSUPPORTED = auto()
+    AUDIO_TOO_LONG = auto()
+
 
 class ApiError(Exception):
     status_code = HTTPStatus.INTERNAL_SERVER_ERROR
@@ -79,12 +89,18 @@ class NotFoundError(ApiError):
 
     status_code = HTTPStatus.NOT_FOUND
 
-    def __init__(self, resource_name: str, resource_id: UUID) -> None:
-        super().__init__(ErrorCode.NOT_FOUND, f"{resource_name} {resource_id} not found")
+    def __init__(
+        self, resource_name: str, resource_id: UUID, code: ErrorCode = ErrorCode.NOT_FOUND
+    ) -> None:
+        super().__init__(code, f"{resource_name} {resource_id} not found")
 
 
 class ConflictError(ApiError):
     status_code = HTTPStatus.CONFLICT
+
+
+class ContentTooLargeError(ApiError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
 
 
 class InvalidInputError(ApiError):

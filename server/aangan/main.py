@@ -6,6 +6,7 @@ from pydantic import ImportString
 
 from aangan.app import create_app
 from aangan.providers import Providers
+from aangan.providers.mail import SmtpMailSender, SmtpSettings
 from aangan.providers.push import PushSender
 from aangan.providers.sms import SmsSender
 from aangan.settings import Settings
@@ -23,6 +24,7 @@ settings = ProductionSettings()
 providers = Providers(
     sms_sender=settings.sms_sender(),
     push_sender=settings.push_sender() if settings.push_sender else None,
+    mail_sender=SmtpMailSender(SmtpSettings()),
 )
 
 app = create_app(settings, providers)

@@ -1,5 +1,6 @@
 """Settings, each read from the environment variable of the same name in upper case."""
 
+from pathlib import Path
 from typing import Annotated
 
 from pydantic import Field, PositiveInt, SecretStr
@@ -21,3 +22,8 @@ class Settings(DatabaseSettings):
     # Mobile carriers put thousands of subscribers behind one address.
     otp_requests_per_ip_per_hour: PositiveInt = 300
     broker_url: str = "redis://localhost:6379/0"
+    # Holds the uploaded media. Every API process and the worker must see the same directory.
+    data_directory: Path
+    # The address that receives users' reports.
+    grievance_email: str
+    socket_frames_per_second: PositiveInt = 20

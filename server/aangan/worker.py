@@ -12,7 +12,9 @@ from aangan.context import AppContext
 from aangan.database import create_engine, create_session_factory
 from aangan.hiring.tasks import expire_jobs
 from aangan.jobs.tasks import send_expiry_reminders
+from aangan.media.tasks import delete_unused_media
 from aangan.notifications.tasks import deliver_pushes
+from aangan.outbox.tasks import deliver_mails
 from aangan.providers import Providers
 from aangan.settings import Settings
 
@@ -20,9 +22,11 @@ TaskFunction = Callable[[AppContext], Coroutine[None, None, None]]
 
 TASK_INTERVALS: dict[TaskFunction, timedelta] = {
     deliver_pushes: timedelta(seconds=2),
+    deliver_mails: timedelta(seconds=2),
     expire_jobs: timedelta(minutes=1),
     send_expiry_reminders: timedelta(minutes=10),
     delete_stale_otp_records: timedelta(hours=1),
+    delete_unused_media: timedelta(hours=1),
 }
 
 

@@ -34,3 +34,18 @@ class FakePushSender:
     async def send_push(self, token: str, platform: DevicePlatform, payload: PushPayload) -> None:
         self.sent_pushes.append(SentPush(token, payload))
         logger.warning("Push to %s (%s): %s", token, platform, payload)
+
+
+class SentMail(NamedTuple):
+    recipient: str
+    subject: str
+    body: str
+
+
+class FakeMailSender:
+    def __init__(self) -> None:
+        self.sent_mails: list[SentMail] = []
+
+    async def send_mail(self, recipient: str, subject: str, body: str) -> None:
+        self.sent_mails.append(SentMail(recipient, subject, body))
+        logger.warning("Mail to %s: %s\n%s", recipient, subject, body)

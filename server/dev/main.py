@@ -4,24 +4,30 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from threading import Thread
 
+import uvicorn
 from celery.beat import Scheduler, Service
 from celery.contrib.testing.worker import start_worker
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from aangan.app import create_app
+from aangan.chat.socket_router import MAX_FRAME_BYTES
 from aangan.context import AppContext
 from aangan.providers import Providers
 from aangan.worker import create_worker
-from dev.fakes import FakePushSender, FakeSmsSender
+from dev.fakes import FakeMailSender, FakePushSender, FakeSmsSender
 from dev.router import create_dev_router
 from dev.settings import DevSettings
+from dev.token_adapter import QueryTokenMiddleware
 
 
 def create_dev_app(settings: DevSettings) -> FastAPI:
     sms_sender = FakeSmsSender()
     push_sender = FakePushSender()
-    app = create_app(settings, Providers(sms_sender=sms_sender, push_sender=push_sender))
+    providers = Providers(
+        sms_sender=sms_sender, push_sender=push_sender, mail_sender=FakeMailSender()
+    )
+    app = create_app(settings, providers)
     app.include_router(create_dev_router(sms_sender, push_sender))
     # The screenshot script loads the app in a browser, from another local port.
     app.add_middleware(
@@ -30,7 +36,22 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
         allow_methods=["*"],
         allow_headers=["*"],
     )
+    app.add_middleware(QueryTokenMiddleware)
     return app
+
+
+def create_server_config(app: FastAPI, host: str, port: int) -> uvicorn.Config:
+    """Configure uvicorn with the socket options that docs/chat.md gives for production."""
+    return uvicorn.Config(
+        app,
+        host=host,
+        port=port,
+        # The access log is off because the path of /dev/otp-codes holds a phone number.
+        access_log=False,
+        ws="websockets-sansio",
+        ws_max_size=MAX_FRAME_BYTES,
+        ws_per_message_deflate=False,
+    )
 
 
 @contextmanager

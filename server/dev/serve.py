@@ -4,14 +4,14 @@ import argparse
 import asyncio
 import signal
 import sys
-from contextlib import ExitStack
+from contextlib import ExitStack, suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import uvicorn
 
 from dev.database import create_temporary_database, prepare_database
-from dev.main import create_dev_app, run_worker_threads
+from dev.main import create_dev_app, create_server_config, run_worker_threads
 from dev.seed import seed_database
 from dev.settings import DevSettings
 
@@ -41,8 +41,8 @@ def main() -> None:
 
         app = create_dev_app(settings)
         stack.enter_context(run_worker_threads(app.state.context))
-        # The access log is off because the path of /dev/otp-codes holds a phone number.
-        uvicorn.run(app, host=settings.api_host, port=settings.port, access_log=False)
+        with suppress(KeyboardInterrupt):
+            uvicorn.Server(create_server_config(app, settings.api_host, settings.port)).run()
 
 
 if __name__ == "__main__":

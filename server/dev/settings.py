@@ -15,8 +15,9 @@ class DevSettings(Settings):
     phone_hash_key: SecretKey = SecretStr("development-only-phone-hash-key-0123456789")
     otp_requests_per_ip_per_hour: PositiveInt = 100_000
     broker_url: str = "memory://localhost/"
+    data_directory: Path = SERVER_DIRECTORY / ".dev-data"
+    grievance_email: str = "grievance@aangan.example"
 
     # All interfaces, so that a phone on the same network reaches the API.
     api_host: str = "0.0.0.0"
     port: int = 8000
-    data_directory: Path = SERVER_DIRECTORY / ".dev-data"

@@ -1,3 +1,4 @@
+from contextlib import AsyncExitStack
 from datetime import UTC, datetime
 
 import pytest
@@ -9,8 +10,9 @@ from aangan.app import create_app
 from aangan.models import Base
 from aangan.providers import Providers
 from dev.database import create_temporary_database
-from dev.fakes import FakePushSender, FakeSmsSender
+from dev.fakes import FakeMailSender, FakePushSender, FakeSmsSender
 from dev.settings import DevSettings
+from tests.support.chat import create_conversation
 from tests.support.clients import ApiClient
 from tests.support.factories import (
     create_application,
@@ -19,6 +21,7 @@ from tests.support.factories import (
     create_professional,
     create_sent_agreement,
 )
+from tests.support.sockets import open_socket, serve_app
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -35,6 +38,15 @@ def database_url():
         yield url
 
 
+@pytest.fixture(autouse=True)
+def isolated_environment(monkeypatch, tmp_path):
+    """Keep every entry point that a test loads away from real media and mail."""
+    monkeypatch.setenv("DATA_DIRECTORY", str(tmp_path))
+    monkeypatch.setenv("GRIEVANCE_EMAIL", "grievance@aangan.example")
+    monkeypatch.setenv("SMTP_HOST", "smtp.invalid")
+    monkeypatch.setenv("SMTP_FROM_ADDRESS", "reports@aangan.example")
+
+
 @pytest.fixture
 def settings(database_url, tmp_path):
     return DevSettings(database_url=database_url, data_directory=tmp_path)
@@ -42,7 +54,9 @@ def settings(database_url, tmp_path):
 
 @pytest.fixture
 def providers():
-    return Providers(sms_sender=FakeSmsSender(), push_sender=FakePushSender())
+    return Providers(
+        sms_sender=FakeSmsSender(), push_sender=FakePushSender(), mail_sender=FakeMailSender()
+    )
 
 
 @pytest.fixture
@@ -96,3 +110,32 @@ async def application(professional, job):
 @pytest.fixture
 async def sent_agreement(homeowner, application):
     return await create_sent_agreement(homeowner, application)
+
+
+@pytest.fixture
+async def conversation(homeowner, professional):
+    return await create_conversation(homeowner, professional)
+
+
+@pytest.fixture
+async def server_port(app):
+    """The loopback port on which uvicorn serves `app`."""
+    async with serve_app(app) as port:
+        yield port
+
+
+@pytest.fixture
+async def connect_socket(server_port):
+    """A function that opens `/ws` with the token of an `ApiClient`."""
+    async with AsyncExitStack() as stack:
+        yield lambda client: stack.enter_async_context(open_socket(server_port, client))
+
+
+@pytest.fixture
+async def homeowner_socket(connect_socket, homeowner):
+    return await connect_socket(homeowner)
+
+
+@pytest.fixture
+async def professional_socket(connect_socket, professional):
+    return await connect_socket(professional)

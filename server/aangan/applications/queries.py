@@ -19,6 +19,12 @@ from aangan.models import (
 from aangan.pagination import Page, fetch_newest_page
 
 
+def build_pair_condition(user_id: UUID, other_user_id: UUID) -> ColumnElement[bool]:
+    """Match either user's applications to the other's jobs. The statement must join `Job`."""
+    user_ids = (user_id, other_user_id)
+    return Application.professional_id.in_(user_ids) & Job.owner_id.in_(user_ids)
+
+
 def select_applications(condition: ColumnElement[bool]) -> Select[Application]:
     return (
         select(Application)

@@ -4,7 +4,8 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.applications.queries import lock_application
-from aangan.errors import ConflictError, ErrorCode
+from aangan.blocks.queries import is_pair_blocked, lock_user_pair
+from aangan.errors import ConflictError, ErrorCode, NotFoundError
 from aangan.jobs.queries import find_application_id, get_visible_job, lock_job, lock_owned_job
 from aangan.jobs.service import check_job_status
 from aangan.models import (
@@ -38,6 +39,9 @@ async def create_application(
         return application_id
     if job.owner_id == professional.id:
         raise ConflictError(ErrorCode.OWN_JOB, f"The caller owns job {job_id}")
+    await lock_user_pair(session, professional.id, job.owner_id)
+    if await is_pair_blocked(session, professional.id, job.owner_id):
+        raise NotFoundError("job", job_id)
     profile = await get_profile(session, professional)
     distance_km = measure_reachable_distance_km(profile, job.cell_center)
     if distance_km is None:

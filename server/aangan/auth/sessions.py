@@ -8,6 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from aangan.errors import NotAuthenticatedError
+from aangan.events.schemas import SessionRevokedEvent
+from aangan.events.service import publish_event
 from aangan.models import AuthSession, User
 from aangan.settings import Settings
 
@@ -60,4 +62,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
 
 
 async def revoke_session(session: AsyncSession, auth_session: AuthSession) -> None:
+    """End a login, which also deletes its device token and closes its sockets."""
     await session.execute(delete(AuthSession).where(AuthSession.id == auth_session.id))
+    event = SessionRevokedEvent(user_ids=[auth_session.user_id], auth_session_id=auth_session.id)
+    await publish_event(session, event)

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
+from aangan.blocks.queries import build_not_hidden_condition
 from aangan.clock import get_current_time
 from aangan.geo.search import RingStatement, build_ring_statement, find_nearby
 from aangan.jobs.schemas import JobFeedQuery
@@ -39,6 +40,7 @@ def build_feed_statement(*, has_category: bool, has_pay_filter: bool) -> RingSta
         Job.status == literal_column("'open'"),
         Job.expires_at > bindparam("now"),
         Job.owner_id != bindparam("viewer_id"),
+        build_not_hidden_condition(Job.owner_id, bindparam("viewer_id")),
     ]
     if has_category:
         conditions.append(Job.category == bindparam("category"))

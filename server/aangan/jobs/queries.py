@@ -9,6 +9,7 @@ from sqlalchemy import Select, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from aangan.blocks.queries import is_pair_blocked
 from aangan.errors import NotFoundError
 from aangan.geo.cells import measure_distance_km
 from aangan.models import (
@@ -90,7 +91,7 @@ async def get_visible_job(session: AsyncSession, viewer: User, job_id: UUID) -> 
         return JobView(job, has_applications=await has_applications(session, job))
 
     profile = await session.get(ProfessionalProfile, viewer.id)
-    if profile is None:
+    if profile is None or await is_pair_blocked(session, viewer.id, job.owner_id):
         raise NotFoundError("job", job_id)
     application_id = await find_application_id(session, job.id, viewer.id)
     is_visible = (

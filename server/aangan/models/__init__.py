@@ -9,10 +9,20 @@ from aangan.models.applications import (
 )
 from aangan.models.auth import AuthSession, OtpFailure, OtpRequest
 from aangan.models.base import Base
+from aangan.models.blocks import Block
+from aangan.models.chat import (
+    Conversation,
+    ConversationMember,
+    Message,
+    MessageType,
+    QuickReplyCode,
+)
 from aangan.models.enums import Category, Language, PayPeriod
 from aangan.models.jobs import Job, JobInvitation, JobStatus
+from aangan.models.media import Media, MediaKind
+from aangan.models.moderation import Report, ReportMedia
 from aangan.models.notifications import DevicePlatform, DeviceToken, Notification, NotificationKind
-from aangan.models.outbox import OutboxPush, OutboxRecord
+from aangan.models.outbox import OutboxMail, OutboxPush, OutboxRecord
 from aangan.models.professionals import KycStatus, ProfessionalProfile
 from aangan.models.users import Role, User
 
@@ -24,7 +34,10 @@ __all__ = [
     "ApplicationStatus",
     "AuthSession",
     "Base",
+    "Block",
     "Category",
+    "Conversation",
+    "ConversationMember",
     "DevicePlatform",
     "DeviceToken",
     "Job",
@@ -32,15 +45,23 @@ __all__ = [
     "JobStatus",
     "KycStatus",
     "Language",
+    "Media",
+    "MediaKind",
+    "Message",
+    "MessageType",
     "Notification",
     "NotificationKind",
     "OtpFailure",
     "OtpRequest",
+    "OutboxMail",
     "OutboxPush",
     "OutboxRecord",
     "PayPeriod",
     "ProfessionalProfile",
+    "QuickReplyCode",
     "RejectionReason",
+    "Report",
+    "ReportMedia",
     "Role",
     "User",
 ]

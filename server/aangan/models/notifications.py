@@ -1,7 +1,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from aangan.models.agreements import Agreement
@@ -21,6 +21,7 @@ class NotificationKind(StrEnum):
     AGREEMENT_WITHDRAWN = auto()
     JOB_INVITATION = auto()
     JOB_EXPIRING = auto()
+    MESSAGE = auto()
 
 
 class Notification(Record):
@@ -30,6 +31,7 @@ class Notification(Record):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where="NOT is_read"),
+        UniqueConstraint("conversation_id", "user_id"),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
@@ -41,6 +43,9 @@ class Notification(Record):
     agreement_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("agreements.id", ondelete="CASCADE"), index=True
     )
+    conversation_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("conversations.id", ondelete="CASCADE")
+    )
     rejection_reason: Mapped[RejectionReason | None]
     is_read: Mapped[bool] = mapped_column(default=False)
 
@@ -51,7 +56,7 @@ class Notification(Record):
 
     @property
     def ref_id(self) -> UUID | None:
-        return self.agreement_id or self.job_id
+        return self.conversation_id or self.agreement_id or self.job_id
 
 
 class DevicePlatform(StrEnum):

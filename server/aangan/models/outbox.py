@@ -26,3 +26,11 @@ class OutboxPush(OutboxRecord):
     device_token_id: Mapped[UUID] = mapped_column(
         ForeignKey("device_tokens.id", ondelete="CASCADE"), index=True
     )
+
+
+class OutboxMail(OutboxRecord):
+    __tablename__ = "outbox_mails"
+
+    recipient: Mapped[str]
+    subject: Mapped[str]
+    body: Mapped[str]

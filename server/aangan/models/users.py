@@ -1,11 +1,13 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
-from sqlalchemy import CheckConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aangan.models.base import Point, Record
 from aangan.models.enums import Language
+from aangan.models.media import build_thumbnail_url
 
 
 class Role(StrEnum):
@@ -22,6 +24,7 @@ class User(Record):
             "role IS NULL OR num_nulls(display_name, lat, lng, area_label, terms_accepted_at) = 0",
             name="onboarding_complete",
         ),
+        Index(None, "photo_id", postgresql_where="photo_id IS NOT NULL"),
     )
 
     phone_hash: Mapped[str | None] = mapped_column(unique=True)
@@ -33,6 +36,13 @@ class User(Record):
     area_label: Mapped[str | None]
     address_line: Mapped[str] = mapped_column(default="")
     terms_accepted_at: Mapped[datetime | None]
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id"))
+    # A deleted account keeps its row, because messages and signed agreements refer to it.
+    deleted_at: Mapped[datetime | None]
+
+    @property
+    def photo_url(self) -> str | None:
+        return build_thumbnail_url(self.photo_id) if self.photo_id else None
 
     @property
     def location(self) -> Point | None:

@@ -1,11 +1,13 @@
 """Device tokens and the outbox records addressed to them."""
 
+from uuid import UUID
+
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.database import acquire_advisory_lock
-from aangan.models import AuthSession, DevicePlatform, DeviceToken, Notification, OutboxPush
+from aangan.models import AuthSession, DevicePlatform, DeviceToken, OutboxPush
 
 
 async def save_device_token(
@@ -26,15 +28,15 @@ async def save_device_token(
     )
 
 
-async def enqueue_pushes(session: AsyncSession, notification: Notification) -> None:
+async def enqueue_pushes(session: AsyncSession, notification_id: UUID, user_id: UUID) -> None:
     # FOR KEY SHARE prevents a concurrent sign-out from deleting a token before the insert.
     device_token_ids = await session.scalars(
         select(DeviceToken.id)
         .join(AuthSession)
-        .where(AuthSession.user_id == notification.user_id)
+        .where(AuthSession.user_id == user_id)
         .with_for_update(read=True, key_share=True, of=DeviceToken)
     )
     session.add_all(
-        OutboxPush(notification_id=notification.id, device_token_id=device_token_id)
+        OutboxPush(notification_id=notification_id, device_token_id=device_token_id)
         for device_token_id in device_token_ids
     )

@@ -3,6 +3,8 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aangan.events.schemas import NotificationEvent
+from aangan.events.service import publish_event
 from aangan.models import Notification, User
 from aangan.notifications.push import enqueue_pushes
 from aangan.notifications.responses import NOTIFICATION_LOAD_OPTIONS
@@ -10,10 +12,20 @@ from aangan.pagination import Page, fetch_newest_page
 
 
 async def send_notification(session: AsyncSession, notification: Notification) -> None:
-    """Store `notification` and enqueue its pushes in the caller's transaction."""
+    """Store and announce `notification` in the caller's transaction."""
     session.add(notification)
     await session.flush()
-    await enqueue_pushes(session, notification)
+    await announce_notification(session, notification.id, notification.user_id)
+
+
+async def announce_notification(
+    session: AsyncSession, notification_id: UUID, user_id: UUID
+) -> None:
+    """Send a stored notification to the user's devices and open sockets."""
+    await enqueue_pushes(session, notification_id, user_id)
+    await publish_event(
+        session, NotificationEvent(user_ids=[user_id], notification_id=notification_id)
+    )
 
 
 async def list_notifications(

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, Double, Integer, Uuid, any_, bindparam, ex
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aangan.blocks.queries import build_not_hidden_condition, is_pair_blocked
 from aangan.errors import NotFoundError
 from aangan.geo.search import RingStatement, build_ring_statement, find_nearby
 from aangan.models import Application, Job, JobStatus, ProfessionalProfile, Role, User
@@ -36,6 +37,7 @@ def build_search_statement(*, has_category: bool) -> RingStatement:
             # Implied by the next condition, but the index checks it without the haversine.
             ProfessionalProfile.radius_km >= inner_radius_km,
             ProfessionalProfile.radius_km >= distance_km,
+            build_not_hidden_condition(ProfessionalProfile.user_id, bindparam("viewer_id")),
         ]
         if has_category:
             conditions.append(bindparam("category") == any_(ProfessionalProfile.categories))
@@ -50,7 +52,7 @@ async def find_nearby_professionals(
     page = await find_nearby(
         session,
         build_search_statement(has_category=query.category is not None),
-        {"category": query.category},
+        {"category": query.category, "viewer_id": homeowner.id},
         origin=await get_search_origin(session, homeowner, query.job_id),
         max_distance_km=MAX_RADIUS_KM,
         cursor=query.cursor,
@@ -94,6 +96,8 @@ async def get_visible_professional(
         raise NotFoundError("professional", professional_id)
     if viewer.id == professional_id:
         return VisibleProfessional(profile, None)
+    if await is_pair_blocked(session, viewer.id, professional_id):
+        raise NotFoundError("professional", professional_id)
     distance_km = await measure_distance_to_homeowner(session, profile, viewer, job_id)
     is_discoverable = profile.is_searchable and distance_km is not None
     if not is_discoverable and not await has_applied_to(session, professional_id, viewer.id):

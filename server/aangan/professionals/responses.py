@@ -10,5 +10,6 @@ def build_professional_response(
         **dict(ProfileResponse.model_validate(profile)),
         id=profile.user_id,
         display_name=profile.user.display_name,
+        photo_url=profile.user.photo_url,
         distance_km=None if distance_km is None else round_distance_km(distance_km),
     )

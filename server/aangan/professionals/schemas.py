@@ -47,6 +47,7 @@ class ProfessionalResponse(ProfileResponse):
 
     id: UUID
     display_name: str | None
+    photo_url: str | None
     distance_km: float | None
 
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from aangan.providers.mail import MailSender
 from aangan.providers.push import PushSender
 from aangan.providers.sms import SmsSender
 
@@ -11,3 +12,4 @@ class Providers:
     sms_sender: SmsSender
     # Without a push sender, notifications appear only in the app's list.
     push_sender: PushSender | None
+    mail_sender: MailSender

@@ -55,8 +55,9 @@ class Schedule(Schema):
 
 
 class PartyResponse(Schema):
-    """Another user, as a job or agreement names them."""
+    """Another user, as a job, agreement or conversation names them."""
 
     id: UUID
     display_name: str | None
     """Null if the account was deleted."""
+    photo_url: str | None

@@ -34,12 +34,18 @@ class UserUpdateRequest(Schema):
     address_line: AddressLine | None = None
 
 
+class PhotoRequest(Schema):
+    media_id: UUID
+    """An image that the caller uploaded."""
+
+
 class UserResponse(Schema):
     """The caller's own account. The nullable fields are null until onboarding ends."""
 
     id: UUID
     role: Role | None
     display_name: str | None
+    photo_url: str | None
     language: Language
     location: Location | None
     area_label: str | None

@@ -1,9 +1,12 @@
+from uuid import UUID
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.clock import get_current_time
 from aangan.database import lock_and_reload
 from aangan.errors import ConflictError, ErrorCode
-from aangan.models import User
+from aangan.media.queries import get_attachable_media
+from aangan.models import MediaKind, User
 from aangan.professionals.service import sync_profile
 from aangan.users.schemas import OnboardingRequest, UserUpdateRequest
 
@@ -25,6 +28,15 @@ async def update_user(session: AsyncSession, user: User, request: UserUpdateRequ
     await lock_and_reload(session, user)
     assign_details(user, request)
     await sync_profile(session, user)
+
+
+async def set_photo(session: AsyncSession, user: User, media_id: UUID) -> None:
+    photo = await get_attachable_media(session, user.id, media_id, MediaKind.IMAGE)
+    user.photo_id = photo.id
+
+
+def remove_photo(user: User) -> None:
+    user.photo_id = None
 
 
 def assign_details(user: User, request: OnboardingRequest | UserUpdateRequest) -> None:

@@ -1,4 +1,4 @@
-"""Fills an empty dev database with homeowners, professionals, jobs and applications."""
+"""Fills an empty dev database with homeowners, professionals, jobs, applications and chats."""
 
 import random
 from itertools import count
@@ -21,6 +21,7 @@ from aangan.settings import Settings
 from aangan.users.schemas import OnboardingRequest
 from aangan.users.service import complete_onboarding
 from dev.seed.cities import CITIES, City
+from dev.seed.conversations import ConversationSeeder
 from dev.seed.job_templates import APPLICATION_NOTES, JOB_TEMPLATES, JobTemplate
 
 PROFESSIONALS_PER_CATEGORY = 3
@@ -38,6 +39,7 @@ class CitySeeder:
         self.settings = settings
         self.city = city
         self.random = random.Random(city.name)
+        self.users_by_number: dict[int, User] = {}
 
     async def create_records(self) -> None:
         user_numbers = count(FIRST_PROFESSIONAL_NUMBER)
@@ -73,6 +75,7 @@ class CitySeeder:
             has_accepted_terms=True,
         )
         await complete_onboarding(self.session, user, request)
+        self.users_by_number[user_number] = user
         return user
 
     async def create_professional(self, user_number: int, template: JobTemplate) -> User:
@@ -111,8 +114,13 @@ class CitySeeder:
 async def seed_database(settings: Settings) -> None:
     """Seed the database unless it already has users."""
     engine = create_engine(settings.database_url, poolclass=NullPool)
-    async with create_session_factory(engine).begin() as session:
+    session_factory = create_session_factory(engine)
+    async with session_factory.begin() as session:
         if await session.scalar(select(exists(User))):
             return
-        for city in CITIES:
-            await CitySeeder(session, settings, city).create_records()
+        city_seeders = [CitySeeder(session, settings, city) for city in CITIES]
+        for seeder in city_seeders:
+            await seeder.create_records()
+    # Uploads and messages commit their own transactions, so they follow the users' commit.
+    for seeder in city_seeders:
+        await ConversationSeeder(session_factory, settings, seeder.users_by_number).create_records()

@@ -1,0 +1,190 @@
+"""Sending, reading and typing. The statements are built once, because every frame runs them."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, exists, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from aangan.blocks.queries import build_pair_blocked_condition, is_pair_blocked
+from aangan.chat.frames import ReadPosition
+from aangan.chat.queries import IS_UNREAD_BY_MEMBER, MEMBER_IDS, MESSAGE_STATEMENT, get_member
+from aangan.chat.schemas import MessageSendRequest
+from aangan.clock import get_current_time
+from aangan.database import SessionFactory
+from aangan.errors import ApiError, ConflictError, ErrorCode, NotFoundError
+from aangan.events.schemas import MessageEvent, ReadEvent, TypingEvent
+from aangan.events.service import PUBLISH_EXPRESSION, publish_event
+from aangan.media.queries import get_attachable_media
+from aangan.models import Conversation, ConversationMember, MediaKind, Message, User
+from aangan.notifications.messages import mark_message_notification_read, send_message_notification
+
+IS_CALLER_MEMBERSHIP = (ConversationMember.conversation_id == bindparam("target_id")) & (
+    ConversationMember.user_id == bindparam("caller_id")
+)
+# The row lock lasts until the commit, so a conversation's messages commit in sequence order.
+ALLOCATE_SEQUENCE_NUMBER_STATEMENT = (
+    update(Conversation)
+    .where(
+        IS_CALLER_MEMBERSHIP,
+        Conversation.id == ConversationMember.conversation_id,
+        User.id == ConversationMember.other_user_id,
+    )
+    .values(
+        last_sequence_number=Conversation.last_sequence_number + 1, last_message_at=bindparam("now")
+    )
+    .returning(
+        Conversation.last_sequence_number,
+        ConversationMember.other_user_id,
+        User.deleted_at.is_not(None),
+        build_pair_blocked_condition(*MEMBER_IDS),
+    )
+)
+INSERT_MESSAGE_STATEMENT = (
+    insert(Message)
+    .on_conflict_do_nothing(index_elements=[Message.sender_id, Message.client_message_id])
+    .returning(PUBLISH_EXPRESSION)
+)
+LOCK_CONVERSATION_STATEMENT = (
+    select(Conversation.last_sequence_number)
+    .join(ConversationMember)
+    .where(IS_CALLER_MEMBERSHIP)
+    .with_for_update(key_share=True, of=Conversation)
+)
+SET_READ_TIME_STATEMENT = (
+    update(Message)
+    .where(IS_CALLER_MEMBERSHIP, IS_UNREAD_BY_MEMBER)
+    .where(Message.sequence_number <= bindparam("position"))
+    .values(read_at=bindparam("now"))
+)
+ADVANCE_READ_POSITION_STATEMENT = (
+    update(ConversationMember)
+    .where(IS_CALLER_MEMBERSHIP, ConversationMember.read_sequence_number < bindparam("position"))
+    .values(read_sequence_number=bindparam("position"))
+    .returning(ConversationMember.other_user_id)
+)
+HAS_UNREAD_STATEMENT = select(exists().where(IS_CALLER_MEMBERSHIP, IS_UNREAD_BY_MEMBER))
+
+
+async def send_message(
+    session_factory: SessionFactory,
+    sender_id: UUID,
+    request: MessageSendRequest,
+    origin_socket_id: UUID | None = None,
+) -> Message:
+    """Commit a message, or return the one already stored under its `client_message_id`."""
+    try:
+        async with session_factory.begin() as session:
+            return await store_message(session, sender_id, request, origin_socket_id)
+    except ApiError:
+        # The rollback released the sequence number. A retry of a stored message succeeds even
+        # if a new message would be refused, as after a block.
+        async with session_factory() as session:
+            stored_message = await session.scalar(
+                MESSAGE_STATEMENT.where(
+                    Message.sender_id == sender_id,
+                    Message.client_message_id == request.client_message_id,
+                )
+            )
+        if stored_message is None:
+            raise
+        return stored_message
+
+
+async def store_message(
+    session: AsyncSession,
+    sender_id: UUID,
+    request: MessageSendRequest,
+    origin_socket_id: UUID | None,
+) -> Message:
+    sequence_number, recipient_id = await allocate_sequence_number(
+        session, sender_id, request.conversation_id
+    )
+    media = None
+    if request.media_id is not None:
+        kind = MediaKind(request.type)
+        media = await get_attachable_media(session, sender_id, request.media_id, kind)
+    message = Message(
+        id=uuid4(),
+        created_at=get_current_time(),
+        conversation_id=request.conversation_id,
+        sequence_number=sequence_number,
+        sender_id=sender_id,
+        client_message_id=request.client_message_id,
+        type=request.type,
+        body=request.body or None,
+        quick_reply_code=request.quick_reply_code,
+        media_id=request.media_id,
+        media=media,
+    )
+    if request.location is not None:
+        message.lat, message.lng = request.location.to_point()
+    event = MessageEvent(
+        user_ids=[recipient_id, sender_id], message_id=message.id, origin_socket_id=origin_socket_id
+    )
+    await insert_and_publish(session, message, event)
+    await send_message_notification(session, message, recipient_id)
+    return message
+
+
+async def allocate_sequence_number(
+    session: AsyncSession, sender_id: UUID, conversation_id: UUID
+) -> tuple[int, UUID]:
+    """Check that the sender may send, and return the next sequence number and the recipient."""
+    connection = await session.connection()
+    result = await connection.execute(
+        ALLOCATE_SEQUENCE_NUMBER_STATEMENT,
+        {"target_id": conversation_id, "caller_id": sender_id, "now": get_current_time()},
+    )
+    row = result.first()
+    if row is None:
+        raise NotFoundError("conversation", conversation_id)
+    sequence_number, recipient_id, is_recipient_deleted, is_blocked = row
+    if is_recipient_deleted:
+        raise ConflictError(ErrorCode.USER_DELETED, f"user {recipient_id} was deleted")
+    if is_blocked:
+        raise ConflictError(ErrorCode.USER_BLOCKED, f"conversation {conversation_id} is blocked")
+    return sequence_number, recipient_id
+
+
+async def insert_and_publish(session: AsyncSession, message: Message, event: MessageEvent) -> None:
+    """Insert `message` and publish `event` in one round trip, without the ORM's unit of work."""
+    values = {column.key: getattr(message, column.key) for column in Message.__table__.columns}
+    connection = await session.connection()
+    result = await connection.execute(
+        INSERT_MESSAGE_STATEMENT, {**values, "event_json": event.model_dump_json()}
+    )
+    if result.first() is None:
+        raise ConflictError(
+            ErrorCode.ID_CONFLICT, f"client_message_id {message.client_message_id} is in use"
+        )
+
+
+async def mark_messages_read(session: AsyncSession, reader_id: UUID, request: ReadPosition) -> None:
+    """Advance the read position. It never moves back, or beyond the last message."""
+    conversation_id = request.conversation_id
+    parameters: dict[str, object] = {"target_id": conversation_id, "caller_id": reader_id}
+    connection = await session.connection()
+    # The lock keeps a concurrent message from having its notification marked as read.
+    last_sequence_number = await connection.scalar(LOCK_CONVERSATION_STATEMENT, parameters)
+    if last_sequence_number is None:
+        raise NotFoundError("conversation", conversation_id)
+    position = min(request.sequence_number, last_sequence_number)
+    parameters["position"] = position
+    await connection.execute(SET_READ_TIME_STATEMENT, {**parameters, "now": get_current_time()})
+    sender_id = await connection.scalar(ADVANCE_READ_POSITION_STATEMENT, parameters)
+    if sender_id is None:
+        return
+    if not await connection.scalar(HAS_UNREAD_STATEMENT, parameters):
+        await mark_message_notification_read(session, reader_id, conversation_id)
+    await publish_event(
+        session,
+        ReadEvent(user_ids=[sender_id], conversation_id=conversation_id, sequence_number=position),
+    )
+
+
+async def publish_typing(session: AsyncSession, user_id: UUID, conversation_id: UUID) -> None:
+    member = await get_member(session, user_id, conversation_id)
+    if not await is_pair_blocked(session, user_id, member.other_user_id):
+        event = TypingEvent(user_ids=[member.other_user_id], conversation_id=conversation_id)
+        await publish_event(session, event)

@@ -1,0 +1,54 @@
+"""Re-encodes images as upright JPEG files without metadata."""
+
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+from aangan.media.formats import JPEG, MediaProperties
+from aangan.media.limits import TooManyPixelsError, UnsupportedMediaError, check_pixel_count
+from aangan.media.storage import MediaFiles
+
+INPUT_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF", "HEIF")
+MAX_IMAGE_SIZE = (4096, 4096)
+IMAGE_QUALITY = 82
+THUMBNAIL_SIZE = (480, 480)
+THUMBNAIL_QUALITY = 70
+
+register_heif_opener()
+
+
+def process_image(files: MediaFiles) -> MediaProperties:
+    try:
+        with Image.open(files.upload_path, formats=INPUT_FORMATS) as source:
+            check_pixel_count(*source.size)
+            # A grayscale or CMYK profile does not describe the RGB output.
+            icc_profile = source.info.get("icc_profile") if "RGB" in source.mode else None
+            image = extract_pixels(source)
+    except Image.DecompressionBombError as error:
+        raise TooManyPixelsError from error
+    # Pillow's decoders and libheif report corrupt input with all of these types.
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+        raise UnsupportedMediaError(
+            f"file must be a complete image in one of: {', '.join(INPUT_FORMATS)}"
+        ) from error
+    image.save(files.content_path, "JPEG", quality=IMAGE_QUALITY, icc_profile=icc_profile)
+    save_thumbnail(image, files, icc_profile)
+    return MediaProperties(JPEG, image.width, image.height)
+
+
+def extract_pixels(source: Image.Image) -> Image.Image:
+    """Draw `source` upright on a new white image, which inherits none of its metadata."""
+    ImageOps.exif_transpose(source, in_place=True)
+    if source.mode == "I;16":
+        # convert() clips 16-bit samples instead of scaling them.
+        source = source.point(lambda sample: sample / 256).convert("L")
+    source.thumbnail(MAX_IMAGE_SIZE)
+    foreground = source.convert("RGBA")
+    image = Image.new("RGB", foreground.size, "white")
+    image.paste(foreground, mask=foreground)
+    return image
+
+
+def save_thumbnail(image: Image.Image, files: MediaFiles, icc_profile: bytes | None = None) -> None:
+    thumbnail = image.copy()
+    thumbnail.thumbnail(THUMBNAIL_SIZE)
+    thumbnail.save(files.thumbnail_path, "JPEG", quality=THUMBNAIL_QUALITY, icc_profile=icc_profile)

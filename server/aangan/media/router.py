@@ -1,0 +1,112 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Header, Request
+from fastapi.responses import FileResponse
+from starlette.datastructures import UploadFile
+from starlette.requests import ClientDisconnect
+
+from aangan.auth.dependencies import Credentials, CurrentUser, get_auth_session, get_onboarded_user
+from aangan.dependencies import Context, Session
+from aangan.errors import ErrorCode, InvalidInputError, NotFoundError
+from aangan.media import queries, service
+from aangan.media.formats import JPEG
+from aangan.media.limits import MAX_AUDIO_SECONDS, MAX_BYTES_BY_KIND, check_byte_count
+from aangan.media.responses import build_media_response
+from aangan.media.schemas import MediaResponse
+from aangan.media.storage import get_media_files
+from aangan.models import MediaKind, User
+
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+MAX_UPLOAD_BODY_BYTES = max(MAX_BYTES_BY_KIND.values()) + MULTIPART_OVERHEAD_BYTES
+UPLOAD_FORM_SCHEMA = {
+    "type": "object",
+    "required": ["file"],
+    "properties": {"file": {"type": "string", "format": "binary"}, "fileName": {"type": "string"}},
+}
+UPLOAD_OPENAPI = {
+    "requestBody": {
+        "required": True,
+        "content": {"multipart/form-data": {"schema": UPLOAD_FORM_SCHEMA}},
+    },
+    "x-max-bytes": MAX_BYTES_BY_KIND,
+    "x-max-audio-seconds": MAX_AUDIO_SECONDS,
+}
+DOWNLOAD_HEADERS = {
+    "Cache-Control": "private, max-age=31536000, immutable",
+    "Vary": "Authorization",
+    "X-Content-Type-Options": "nosniff",
+}
+
+router = APIRouter(tags=["media"])
+
+
+async def get_uploader(context: Context, credentials: Credentials) -> User:
+    # Not CurrentUser, whose database connection would be held for the whole upload.
+    async with context.session_factory() as session:
+        user = await get_onboarded_user(await get_auth_session(context, session, credentials))
+        await service.check_upload_limit(session, user)
+    return user
+
+
+@asynccontextmanager
+async def receive_upload(request: Request) -> AsyncIterator[UploadFile]:
+    """Spool the `file` part to disk. An UploadFile parameter would do so before authentication."""
+    try:
+        async with request.form(max_files=1, max_fields=4) as form:
+            upload, file_name = form.get("file"), form.get("fileName")
+            if not isinstance(upload, UploadFile):
+                raise InvalidInputError(
+                    ErrorCode.VALIDATION_FAILED,
+                    "The body must be multipart/form-data with a file part named file",
+                    field_errors={"file": "missing"},
+                )
+            if file_name and isinstance(file_name, str):
+                upload.filename = file_name
+            yield upload
+    except ClientDisconnect as error:
+        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "The body is incomplete") from error
+
+
+@router.post(
+    "/media", status_code=201, max_body_size=MAX_UPLOAD_BODY_BYTES, openapi_extra=UPLOAD_OPENAPI
+)
+async def upload_media(
+    kind: MediaKind,
+    request: Request,
+    context: Context,
+    user: Annotated[User, Depends(get_uploader)],
+    content_length: Annotated[int, Header(include_in_schema=False)] = 0,
+) -> MediaResponse:
+    check_byte_count(kind, content_length - MULTIPART_OVERHEAD_BYTES)
+    async with receive_upload(request) as upload:
+        media = await service.store_upload(
+            context.session_factory, context.settings, user, kind, upload
+        )
+    return build_media_response(media)
+
+
+@router.get("/media/{id}", response_class=FileResponse)
+async def download_media(
+    id: UUID, user: CurrentUser, context: Context, session: Session
+) -> FileResponse:
+    media = await queries.get_visible_media(session, user, id)
+    return FileResponse(
+        get_media_files(context.settings, id).content_path,
+        headers=DOWNLOAD_HEADERS,
+        media_type=media.content_type,
+        filename=media.file_name,
+    )
+
+
+@router.get("/media/{id}/thumbnail", response_class=FileResponse)
+async def download_thumbnail(
+    id: UUID, user: CurrentUser, context: Context, session: Session
+) -> FileResponse:
+    media = await queries.get_visible_media(session, user, id)
+    if not media.has_thumbnail:
+        raise NotFoundError("thumbnail of media", id)
+    thumbnail_path = get_media_files(context.settings, id).thumbnail_path
+    return FileResponse(thumbnail_path, headers=DOWNLOAD_HEADERS, media_type=JPEG.content_type)

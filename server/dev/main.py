@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from threading import Thread
+from typing import Any
 
 import uvicorn
 from celery.beat import Scheduler, Service
@@ -40,17 +41,16 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     return app
 
 
-def create_server_config(app: FastAPI, host: str, port: int) -> uvicorn.Config:
+def create_server_config(app: FastAPI, **options: Any) -> uvicorn.Config:
     """Configure uvicorn with the socket options that docs/chat.md gives for production."""
     return uvicorn.Config(
         app,
-        host=host,
-        port=port,
         # The access log is off because the path of /dev/otp-codes holds a phone number.
         access_log=False,
         ws="websockets-sansio",
         ws_max_size=MAX_FRAME_BYTES,
         ws_per_message_deflate=False,
+        **options,
     )
 
 

@@ -41,8 +41,9 @@ def main() -> None:
 
         app = create_dev_app(settings)
         stack.enter_context(run_worker_threads(app.state.context))
+        config = create_server_config(app, host=settings.api_host, port=settings.port)
         with suppress(KeyboardInterrupt):
-            uvicorn.Server(create_server_config(app, settings.api_host, settings.port)).run()
+            uvicorn.Server(config).run()
 
 
 if __name__ == "__main__":

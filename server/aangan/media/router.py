@@ -1,26 +1,22 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+import sys
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Request
+from fastapi import APIRouter, Depends, Request
 from fastapi.responses import FileResponse
-from starlette.datastructures import UploadFile
-from starlette.requests import ClientDisconnect
 
 from aangan.auth.dependencies import Credentials, CurrentUser, get_auth_session, get_onboarded_user
 from aangan.dependencies import Context, Session
-from aangan.errors import ErrorCode, InvalidInputError, NotFoundError
+from aangan.errors import NotFoundError
 from aangan.media import queries, service
 from aangan.media.formats import JPEG
-from aangan.media.limits import MAX_AUDIO_SECONDS, MAX_BYTES_BY_KIND, check_byte_count
+from aangan.media.limits import MAX_AUDIO_SECONDS, MAX_BYTES_BY_KIND
+from aangan.media.multipart import receive_upload
 from aangan.media.responses import build_media_response
 from aangan.media.schemas import MediaResponse
 from aangan.media.storage import get_media_files
 from aangan.models import MediaKind, User
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
-MAX_UPLOAD_BODY_BYTES = max(MAX_BYTES_BY_KIND.values()) + MULTIPART_OVERHEAD_BYTES
 UPLOAD_FORM_SCHEMA = {
     "type": "object",
     "required": ["file"],
@@ -51,37 +47,15 @@ async def get_uploader(context: Context, credentials: Credentials) -> User:
     return user
 
 
-@asynccontextmanager
-async def receive_upload(request: Request) -> AsyncIterator[UploadFile]:
-    """Spool the `file` part to disk. An UploadFile parameter would do so before authentication."""
-    try:
-        async with request.form(max_files=1, max_fields=4) as form:
-            upload, file_name = form.get("file"), form.get("fileName")
-            if not isinstance(upload, UploadFile):
-                raise InvalidInputError(
-                    ErrorCode.VALIDATION_FAILED,
-                    "The body must be multipart/form-data with a file part named file",
-                    field_errors={"file": "missing"},
-                )
-            if file_name and isinstance(file_name, str):
-                upload.filename = file_name
-            yield upload
-    except ClientDisconnect as error:
-        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "The body is incomplete") from error
-
-
-@router.post(
-    "/media", status_code=201, max_body_size=MAX_UPLOAD_BODY_BYTES, openapi_extra=UPLOAD_OPENAPI
-)
+# receive_upload replaces the app's body limit with one per kind, whose error has a code.
+@router.post("/media", status_code=201, max_body_size=sys.maxsize, openapi_extra=UPLOAD_OPENAPI)
 async def upload_media(
     kind: MediaKind,
     request: Request,
     context: Context,
     user: Annotated[User, Depends(get_uploader)],
-    content_length: Annotated[int, Header(include_in_schema=False)] = 0,
 ) -> MediaResponse:
-    check_byte_count(kind, content_length - MULTIPART_OVERHEAD_BYTES)
-    async with receive_upload(request) as upload:
+    async with receive_upload(request, kind) as upload:
         media = await service.store_upload(
             context.session_factory, context.settings, user, kind, upload
         )

@@ -14,7 +14,7 @@ from aangan.errors import ErrorCode
 from aangan.media.documents import process_document
 from aangan.media.file_names import build_file_name
 from aangan.media.images import process_image
-from aangan.media.limits import MEGABYTE, check_byte_count
+from aangan.media.limits import MEGABYTE
 from aangan.media.recordings import process_audio, process_video
 from aangan.media.storage import MediaFiles, get_media_files, get_staging_directory, move_files
 from aangan.models import Media, MediaKind, User
@@ -49,7 +49,7 @@ async def store_upload(
     await aiofiles.os.makedirs(staging_directory, exist_ok=True)
     async with TemporaryDirectory(dir=staging_directory) as directory:
         files = MediaFiles(Path(directory))
-        await copy_upload(upload, kind, files.upload_path)
+        await copy_upload(upload, files.upload_path)
         properties = await asyncio.wrap_future(processing_executor.submit(PROCESSORS[kind], files))
         content_type, extension = properties.file_format
         media = Media(
@@ -69,9 +69,7 @@ async def store_upload(
     return media
 
 
-async def copy_upload(upload: UploadFile, kind: MediaKind, output_path: Path) -> None:
-    byte_count = 0
+async def copy_upload(upload: UploadFile, output_path: Path) -> None:
     async with aiofiles.open(output_path, "wb") as output:
         while chunk := await upload.read(MEGABYTE):
-            byte_count += await output.write(chunk)
-            check_byte_count(kind, byte_count)
+            await output.write(chunk)

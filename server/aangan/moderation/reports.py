@@ -64,7 +64,7 @@ async def collect_evidence(
     )
     if job_id is not None:
         job = await session.get(Job, job_id)
-        if job is None or job.owner_id != target.id:
+        if job is None or job.owner_id not in (reporter.id, target.id):
             raise NotFoundError("job", job_id)
         evidence.job = JobSnapshot.model_validate(job)
     if conversation := await find_conversation(session, reporter.id, target.id):

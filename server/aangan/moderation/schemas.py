@@ -27,7 +27,7 @@ class ReportRequest(Schema):
     """A code such as `harassment`, or free text."""
     note: Annotated[str, Field(max_length=1000), MULTILINE] = ""
     job_id: UUID | None = None
-    """The target's job that the report is about."""
+    """The job, of either user, that the report is about."""
 
 
 class ReportResponse(Schema):

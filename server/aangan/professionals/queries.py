@@ -11,7 +11,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aangan.blocks.queries import build_not_hidden_condition, is_pair_blocked
 from aangan.errors import NotFoundError
 from aangan.geo.search import RingStatement, build_ring_statement, find_nearby
-from aangan.models import Application, Job, JobStatus, ProfessionalProfile, Role, User
+from aangan.models import (
+    Application,
+    ConversationMember,
+    Job,
+    JobStatus,
+    ProfessionalProfile,
+    Role,
+    User,
+)
 from aangan.models.base import Point
 from aangan.models.professionals import MAX_RADIUS_KM
 from aangan.pagination import Page
@@ -90,7 +98,7 @@ async def get_search_origin(session: AsyncSession, homeowner: User, job_id: UUID
 async def get_visible_professional(
     session: AsyncSession, viewer: User, professional_id: UUID, job_id: UUID | None = None
 ) -> VisibleProfessional:
-    """Return a professional who applied to the viewer, or whose radius reaches the viewer."""
+    """Return a professional who is in contact with the viewer, or whose radius reaches them."""
     profile = await session.get(ProfessionalProfile, professional_id)
     if profile is None or profile.user.role != Role.PROFESSIONAL:
         raise NotFoundError("professional", professional_id)
@@ -100,7 +108,7 @@ async def get_visible_professional(
         raise NotFoundError("professional", professional_id)
     distance_km = await measure_distance_to_homeowner(session, profile, viewer, job_id)
     is_discoverable = profile.is_searchable and distance_km is not None
-    if not is_discoverable and not await has_applied_to(session, professional_id, viewer.id):
+    if not is_discoverable and not await is_in_contact(session, professional_id, viewer.id):
         raise NotFoundError("professional", professional_id)
     return VisibleProfessional(profile, distance_km)
 
@@ -119,10 +127,13 @@ async def measure_distance_to_homeowner(
     return next((distance_km for distance_km in distances_km if distance_km is not None), None)
 
 
-async def has_applied_to(session: AsyncSession, professional_id: UUID, owner_id: UUID) -> bool:
-    condition = exists().where(
+async def is_in_contact(session: AsyncSession, professional_id: UUID, owner_id: UUID) -> bool:
+    has_applied = exists().where(
         Application.professional_id == professional_id,
         Application.job_id == Job.id,
         Job.owner_id == owner_id,
     )
-    return bool(await session.scalar(select(condition)))
+    has_conversation = exists().where(
+        ConversationMember.user_id == professional_id, ConversationMember.other_user_id == owner_id
+    )
+    return bool(await session.scalar(select(has_applied | has_conversation)))

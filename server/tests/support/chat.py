@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from dev.sample_media import draw_thali, encode_image
 from tests.support.clients import parse_success
+from tests.support.records import build_profile_record, insert_records
 
 JPEG_BYTES = encode_image(draw_thali((800, 600)))
 
@@ -24,6 +25,17 @@ async def request_conversation(user, other_user, **fields):
 
 async def create_conversation(user, other_user, **fields):
     return parse_success(await request_conversation(user, other_user, **fields))
+
+
+async def create_conversations(context, homeowner, conversation_count):
+    """Open conversations with new professionals and return their ids."""
+    profiles = [build_profile_record() for _ in range(conversation_count)]
+    await insert_records(context, profiles)
+    responses = [
+        await homeowner.post("/conversations", json={"userId": str(profile.user_id)})
+        for profile in profiles
+    ]
+    return [parse_success(response)["id"] for response in responses]
 
 
 async def get_conversation(user, conversation):

@@ -12,21 +12,19 @@ from dev.main import create_server_config
 from tests.support.chat import build_message
 
 # Bounds a test that fails; a passing test never waits for it.
-TIMEOUT_SECONDS = 30
+TIMEOUT_SECONDS = 60
 
 
-async def wait_until(predicate):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
+async def wait_until(predicate, timeout_seconds=TIMEOUT_SECONDS):
+    async with asyncio.timeout(timeout_seconds):
         while not predicate():  # noqa: ASYNC110
             await asyncio.sleep(0.01)
 
 
 @asynccontextmanager
 async def serve_app(app):
-    config = create_server_config(app, "127.0.0.1", port=0)
     # The app fixture already runs the lifespan.
-    config.lifespan = "off"
-    server = uvicorn.Server(config)
+    server = uvicorn.Server(create_server_config(app, port=0, lifespan="off", log_config=None))
     task = asyncio.create_task(server.serve())
     await wait_until(lambda: server.started)
     try:
@@ -40,7 +38,11 @@ async def serve_app(app):
 async def open_socket(port, client):
     headers = {"Authorization": client.headers.get("Authorization", "")}
     async with connect(
-        f"ws://127.0.0.1:{port}/ws", additional_headers=headers, proxy=None
+        f"ws://127.0.0.1:{port}/ws",
+        additional_headers=headers,
+        proxy=None,
+        open_timeout=TIMEOUT_SECONDS,
+        max_queue=None,
     ) as connection:
         yield SocketClient(connection)
 

@@ -5,10 +5,11 @@ the page size and not on the number of rows within the radius.
 """
 
 from collections.abc import Callable, Iterator, Mapping
-from typing import Annotated, NamedTuple
+from typing import Annotated, NamedTuple, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
+from pygeohash import BoundingBox
 from sqlalchemy import (
     ColumnElement,
     Double,
@@ -18,6 +19,7 @@ from sqlalchemy import (
     Uuid,
     bindparam,
     func,
+    literal_column,
     select,
     true,
     tuple_,
@@ -25,6 +27,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.types import TypeEngine
 
 from aangan.geo.cells import apply_haversine, snap_to_cell_center
 from aangan.geo.coverage import compute_bounding_box, cover_circle
@@ -42,10 +45,19 @@ class NearbyMatch(NamedTuple):
     id: UUID
 
 
+ValueT = TypeVar("ValueT")
 RingStatement = Select[float, UUID]
 
 DISTANCE_CURSOR = TypeAdapter(NearbyMatch)
 START_POSITION = NearbyMatch(0.0, UUID(int=0))
+
+
+def build_opaque_parameter(name: str, sql_type: TypeEngine[ValueT]) -> ColumnElement[ValueT]:
+    """Return a bind parameter in a subquery, which hides its value from the planner.
+
+    PostgreSQL then reuses one generic plan instead of planning every ring again.
+    """
+    return select(bindparam(name, type_=sql_type)).scalar_subquery()
 
 
 def build_ring_statement(
@@ -58,45 +70,49 @@ def build_ring_statement(
     `build_conditions` receives the distance expression. Its conditions can also use the bind
     parameter `after_distance_km`, the ring's inner radius.
     """
-    origin_lat = bindparam("origin_lat", type_=Double)
-    origin_lng = bindparam("origin_lng", type_=Double)
     distance_km: ColumnElement[float] = apply_haversine(
-        func, origin_lat, origin_lng, model.cell_lat, model.cell_lng
+        func,
+        bindparam("origin_lat", type_=Double),
+        bindparam("origin_lng", type_=Double),
+        model.cell_lat,
+        model.cell_lng,
     )
-    row_limit = bindparam("row_limit", type_=Integer)
     last_position = tuple_(
         bindparam("after_distance_km", type_=Double), bindparam("after_id", type_=Uuid)
     )
     ranges = (
         func.unnest(
-            bindparam("range_starts", type_=ARRAY(Text)), bindparam("range_ends", type_=ARRAY(Text))
+            build_opaque_parameter("range_starts", ARRAY(Text)),
+            build_opaque_parameter("range_ends", ARRAY(Text)),
         )
         .table_valued("range_start", "range_end")
         .render_derived()
     )
-    # LATERAL with LIMIT forces one index scan per range; a plain join scans the whole index.
-    matches = (
+    box = {name: build_opaque_parameter(name, Double[float]()) for name in BoundingBox._fields}
+    # OFFSET 0 stops PostgreSQL from flattening the subquery into a join, which would scan the
+    # whole index instead of each range and evaluate the haversine at each use of the distance.
+    candidates = (
         select(distance_km.label("distance_km"), id_column.label("id"))
         .where(
             model.geohash >= ranges.c.range_start,
             model.geohash < ranges.c.range_end,
-            # The ranges extend far beyond the ring, and its bounding box rejects most of those
-            # rows without the haversine. With BETWEEN, PostgreSQL would replan every execution.
-            func.abs(model.cell_lat - origin_lat) <= bindparam("max_lat_delta", type_=Double),
-            func.abs(model.cell_lng - origin_lng) <= bindparam("max_lng_delta", type_=Double),
-            distance_km <= bindparam("outer_radius_km", type_=Double),
-            tuple_(distance_km, id_column) > last_position,
+            # The ranges extend far beyond the ring; the index drops most of the excess here.
+            model.cell_lat.between(box["min_lat"], box["max_lat"]),
+            model.cell_lng.between(box["min_lon"], box["max_lon"]),
             *build_conditions(distance_km),
         )
-        .order_by("distance_km", "id")
-        .limit(row_limit)
+        .offset(literal_column("0"))
         .lateral()
     )
     return (
-        select(matches.c.distance_km, matches.c.id)
-        .select_from(ranges.join(matches, true()))
-        .order_by(matches.c.distance_km, matches.c.id)
-        .limit(row_limit)
+        select(candidates.c.distance_km, candidates.c.id)
+        .select_from(ranges.join(candidates, true()))
+        .where(
+            candidates.c.distance_km <= bindparam("outer_radius_km", type_=Double),
+            tuple_(candidates.c.distance_km, candidates.c.id) > last_position,
+        )
+        .order_by(candidates.c.distance_km, candidates.c.id)
+        .limit(bindparam("row_limit", type_=Integer))
     )
 
 
@@ -131,10 +147,9 @@ async def fetch_ring(
         statement,
         {
             **parameters,
+            **box._asdict(),
             "origin_lat": center.lat,
             "origin_lng": center.lng,
-            "max_lat_delta": box.max_lat - center.lat,
-            "max_lng_delta": box.max_lon - center.lng,
             "range_starts": [start for start, _ in ranges],
             "range_ends": [end for _, end in ranges],
             "after_distance_km": after.distance_km,

@@ -8,9 +8,9 @@ from aangan.media.limits import TooManyPixelsError, UnsupportedMediaError, check
 from aangan.media.storage import MediaFiles
 
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF", "HEIF")
-MAX_IMAGE_SIZE = (4096, 4096)
+MAX_IMAGE_SIDE_LENGTH = 4096
 IMAGE_QUALITY = 82
-THUMBNAIL_SIZE = (480, 480)
+MAX_THUMBNAIL_SIDE_LENGTH = 480
 THUMBNAIL_QUALITY = 70
 
 register_heif_opener()
@@ -41,14 +41,19 @@ def extract_pixels(source: Image.Image) -> Image.Image:
     if source.mode == "I;16":
         # convert() clips 16-bit samples instead of scaling them.
         source = source.point(lambda sample: sample / 256).convert("L")
-    source.thumbnail(MAX_IMAGE_SIZE)
-    foreground = source.convert("RGBA")
+    foreground = downscale_image(source, MAX_IMAGE_SIDE_LENGTH).convert("RGBA")
     image = Image.new("RGB", foreground.size, "white")
     image.paste(foreground, mask=foreground)
     return image
 
 
+def downscale_image(image: Image.Image, max_side_length: int) -> Image.Image:
+    scale = min(1, max_side_length / max(image.size))
+    # Image.thumbnail can round the short side of a very narrow image to zero.
+    width, height = (max(1, round(length * scale)) for length in image.size)
+    return image.resize((width, height))
+
+
 def save_thumbnail(image: Image.Image, files: MediaFiles, icc_profile: bytes | None = None) -> None:
-    thumbnail = image.copy()
-    thumbnail.thumbnail(THUMBNAIL_SIZE)
+    thumbnail = downscale_image(image, MAX_THUMBNAIL_SIDE_LENGTH)
     thumbnail.save(files.thumbnail_path, "JPEG", quality=THUMBNAIL_QUALITY, icc_profile=icc_profile)

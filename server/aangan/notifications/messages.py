@@ -22,6 +22,11 @@ UPSERT_STATEMENT = (
     )
     .returning(Notification.id)
 )
+MARK_READ_STATEMENT = (
+    update(Notification)
+    .filter_by(user_id=bindparam("reader_id"), conversation_id=bindparam("target_id"))
+    .values(is_read=True)
+)
 
 
 async def send_message_notification(
@@ -46,5 +51,7 @@ async def send_message_notification(
 async def mark_message_notification_read(
     session: AsyncSession, user_id: UUID, conversation_id: UUID
 ) -> None:
-    statement = update(Notification).filter_by(user_id=user_id, conversation_id=conversation_id)
-    await session.execute(statement.values(is_read=True))
+    connection = await session.connection()
+    await connection.execute(
+        MARK_READ_STATEMENT, {"reader_id": user_id, "target_id": conversation_id}
+    )

@@ -2,12 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.database import acquire_advisory_lock
 from aangan.models import AuthSession, DevicePlatform, DeviceToken, OutboxPush
+
+# FOR KEY SHARE prevents a concurrent sign-out from deleting a token before its push is inserted.
+DEVICE_TOKEN_IDS_STATEMENT = (
+    select(DeviceToken.id)
+    .join(AuthSession)
+    .where(AuthSession.user_id == bindparam("user_id"))
+    .with_for_update(read=True, key_share=True, of=DeviceToken)
+)
 
 
 async def save_device_token(
@@ -29,13 +37,7 @@ async def save_device_token(
 
 
 async def enqueue_pushes(session: AsyncSession, notification_id: UUID, user_id: UUID) -> None:
-    # FOR KEY SHARE prevents a concurrent sign-out from deleting a token before the insert.
-    device_token_ids = await session.scalars(
-        select(DeviceToken.id)
-        .join(AuthSession)
-        .where(AuthSession.user_id == user_id)
-        .with_for_update(read=True, key_share=True, of=DeviceToken)
-    )
+    device_token_ids = await session.scalars(DEVICE_TOKEN_IDS_STATEMENT, {"user_id": user_id})
     session.add_all(
         OutboxPush(notification_id=notification_id, device_token_id=device_token_id)
         for device_token_id in device_token_ids

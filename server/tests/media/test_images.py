@@ -30,10 +30,14 @@ async def test_image_is_served_as_jpeg_whatever_its_name(homeowner, image_format
     assert (image.format, image.size) == ("JPEG", (160, 120))
 
 
-async def test_thumbnail_keeps_aspect_ratio(homeowner):
-    media = await upload_media(homeowner, "image", encode_image(draw_thali((1200, 900))))
+@pytest.mark.parametrize(
+    ("size", "expected_size"),
+    [((1200, 900), (480, 360)), ((9000, 1), (480, 1)), ((1, 9000), (1, 480))],
+)
+async def test_thumbnail_keeps_aspect_ratio(homeowner, size, expected_size):
+    media = await upload_media(homeowner, "image", encode_image(draw_thali(size)))
 
-    assert (await download_image(homeowner, media["thumbnailUrl"])).size == (480, 360)
+    assert (await download_image(homeowner, media["thumbnailUrl"])).size == expected_size
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "HEIF"])

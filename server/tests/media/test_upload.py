@@ -1,8 +1,10 @@
+from dataclasses import replace
 from io import BytesIO
 from zipfile import ZipFile
 
 import pytest
 
+from aangan.media import service
 from aangan.media.file_names import build_file_name
 from aangan.media.limits import MAX_BYTES_BY_KIND, MEGABYTE
 from dev.sample_media import generate_audio, generate_video
@@ -117,6 +119,15 @@ async def test_anonymous_upload_is_refused_before_reading(anonymous_client):
     response = await post_document(anonymous_client, generate_forbidden_body())
 
     assert parse_error(response) == (401, "not_authenticated")
+
+
+async def test_upload_over_daily_limit_is_refused_before_reading(monkeypatch, homeowner):
+    monkeypatch.setattr(service, "UPLOAD_LIMIT", replace(service.UPLOAD_LIMIT, max_count=1))
+    await upload_media(homeowner)
+
+    response = await post_document(homeowner, generate_forbidden_body())
+
+    assert parse_error(response) == (429, "rate_limited")
 
 
 async def test_body_cut_short_is_refused_and_not_stored(settings, homeowner):

@@ -80,7 +80,7 @@ async def notify_other_party(
 
 
 async def create_draft(session: AsyncSession, owner: User, request: AgreementCreateRequest) -> None:
-    """Create the draft unless an earlier request with the same id already did."""
+    """Create the draft. A retry with the same id replaces its terms, unless it was sent."""
     application = await lock_application(session, owner, request.application_id, Role.HOMEOWNER)
     await acquire_advisory_lock(session, f"agreement:{request.id}")
     agreement = await session.get(Agreement, request.id)
@@ -100,6 +100,8 @@ async def create_draft(session: AsyncSession, owner: User, request: AgreementCre
         )
     elif agreement.application_id != application.id:
         raise ConflictError(ErrorCode.ID_CONFLICT, f"id {request.id} is already in use")
+    elif agreement.status == AgreementStatus.DRAFT:
+        agreement.assign_columns(request.terms.model_dump(by_alias=False))
 
 
 async def update_draft(

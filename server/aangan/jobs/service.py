@@ -40,7 +40,7 @@ def assign_details(job: Job, request: JobUpdateRequest) -> None:
 
 
 async def create_job(session: AsyncSession, owner: User, request: JobCreateRequest) -> None:
-    """Create the job unless an earlier request with the same id already did."""
+    """Create the job. A retry with the same id updates it, as the form may have changed."""
     await acquire_advisory_lock(session, f"job:{request.id}")
     job = await session.get(Job, request.id)
     if job is None:
@@ -49,6 +49,8 @@ async def create_job(session: AsyncSession, owner: User, request: JobCreateReque
         session.add(job)
     elif job.owner_id != owner.id:
         raise ConflictError(ErrorCode.ID_CONFLICT, f"id {request.id} is already in use")
+    elif job.effective_status == JobStatus.OPEN:
+        await update_job(session, owner, job.id, request)
 
 
 async def update_job(

@@ -10,10 +10,12 @@ from aangan.schemas.fields import DEDUPLICATED, Rupees, Schedule, Skills
 
 
 class ProfileRequest(Schema):
-    categories: Annotated[list[Category], Field(min_length=1), DEDUPLICATED]
+    categories: Annotated[
+        list[Category], Field(min_length=1, max_length=len(Category)), DEDUPLICATED
+    ]
     skills: Skills
     experience_years: int = Field(ge=0, le=60, strict=True)
-    spoken_languages: Annotated[list[Language], DEDUPLICATED]
+    spoken_languages: Annotated[list[Language], Field(max_length=len(Language)), DEDUPLICATED]
     availability: Schedule
     expected_pay: Rupees
     pay_period: PayPeriod

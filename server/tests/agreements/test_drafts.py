@@ -108,3 +108,9 @@ async def test_delete_draft_rejects_sent_agreement(homeowner, sent_agreement):
     response = await homeowner.delete(f"/agreements/{sent_agreement['id']}")
 
     assert parse_error(response) == (409, "agreement_not_draft")
+
+
+async def test_create_draft_retry_saves_edited_terms(homeowner, application, draft):
+    await post_draft(homeowner, application, draft["id"], salary=9000)
+
+    assert (await homeowner.get_json(f"/agreements/{draft['id']}"))["terms"]["salary"] == 9000

@@ -59,3 +59,7 @@ async def test_owned_jobs_filter_by_status_and_count_every_status(homeowner, job
 
     assert [item["id"] for item in page["items"]] == [closed_job["id"]]
     assert page["statusCounts"] == {"open": 1, "closed": 1}
+
+
+async def test_create_job_retry_saves_edited_fields(homeowner, job):
+    assert (await create_job(homeowner, id=job["id"], budgetMax=15000))["budgetMax"] == 15000

@@ -1,0 +1,42 @@
+import Feather from '@expo/vector-icons/Feather';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactNode } from 'react';
+
+import { useColors, type ForegroundColor } from '@/theme';
+
+/** The icons for which Feather has no equivalent. */
+const MATERIAL_ICON_NAMES = [
+  'baby-face-outline',
+  'broom',
+  'check-decagram',
+  'chef-hat',
+  'currency-inr',
+  'hammer-wrench',
+  'human-cane',
+  'lightning-bolt-outline',
+  'steering',
+  'water-pump',
+] as const;
+
+type MaterialIconName = (typeof MATERIAL_ICON_NAMES)[number];
+export type IconName = keyof typeof Feather.glyphMap | MaterialIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ForegroundColor;
+}
+
+function isMaterialIcon(name: IconName): name is MaterialIconName {
+  return MATERIAL_ICON_NAMES.some((materialName) => materialName === name);
+}
+
+/** Hidden from screen readers: the text or control around an icon carries its meaning. */
+export function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactNode {
+  const props = { size, color: useColors().foreground[color], 'aria-hidden': true };
+  return isMaterialIcon(name) ? (
+    <MaterialCommunityIcons name={name} {...props} />
+  ) : (
+    <Feather name={name} {...props} />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING, useColors, type Tone } from '@/theme';
+
+import type { IconName } from './Icon';
+import { IconLine } from './IconLine';
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Notice({ message, tone = 'blue', icon = 'info' }: NoticeProps): ReactNode {
+  const { tint } = useColors();
+  return (
+    <View
+      accessible
+      role={tone === 'red' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: tint[tone] }]}
+    >
+      <IconLine icon={icon} text={message} color={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.field,
+  },
+});

@@ -1,0 +1,50 @@
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+
+import { isRetryableError } from '@/api/errors';
+import { createPersistOptions } from '@/stores/query-persister';
+
+import { useServices } from './services-context';
+
+const MAX_RETRY_COUNT = 2;
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // The persister limits the stored queries; garbage collection would delete offline data.
+        gcTime: Infinity,
+        networkMode: 'offlineFirst',
+        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isRetryableError(error),
+      },
+      // A mutation fails when offline. It must not wait and then post or sign unattended.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function QueryProvider({ children }: PropsWithChildren): ReactNode {
+  const { connectivity } = useServices();
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(createPersistOptions);
+
+  useEffect(
+    () => connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
+    [connectivity],
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

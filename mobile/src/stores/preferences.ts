@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { getDeviceLanguage, type AppLanguage } from '@/i18n/languages';
+
+/** Settings of this phone. They outlive a sign-out. */
+interface Preferences {
+  language: AppLanguage;
+}
+
+export const usePreferencesStore = create<Preferences>()(
+  persist((): Preferences => ({ language: getDeviceLanguage() }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);

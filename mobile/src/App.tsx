@@ -1,0 +1,61 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { initializeI18n } from '@/i18n';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { AuthProvider } from '@/providers/AuthProvider';
+import { QueryProvider } from '@/providers/QueryProvider';
+import { ServicesContext } from '@/providers/services-context';
+import { ThemeProvider } from '@/providers/ThemeProvider';
+import type { Services } from '@/services/types';
+import { useOnboardingStore } from '@/stores/onboarding';
+import { usePreferencesStore } from '@/stores/preferences';
+
+void SplashScreen.preventAutoHideAsync();
+
+interface StartupState {
+  token: string | null;
+}
+
+async function loadStartupState(services: Services): Promise<StartupState> {
+  const [token] = await Promise.all([
+    // The keystore can become unreadable, for example after a restore. The user signs in again.
+    services.tokenStorage.readToken().catch(() => null),
+    usePreferencesStore.persist.rehydrate(),
+    useOnboardingStore.persist.rehydrate(),
+  ]);
+  await initializeI18n(usePreferencesStore.getState().language);
+  return { token };
+}
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [startupState, setStartupState] = useState<StartupState>();
+
+  useEffect(() => {
+    void loadStartupState(services).then(setStartupState).finally(SplashScreen.hide);
+  }, [services]);
+
+  if (!startupState) return null;
+  return (
+    <ServicesContext value={services}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <ConfirmProvider>
+              <AuthProvider initialToken={startupState.token}>
+                <QueryProvider>
+                  <RootNavigator />
+                </QueryProvider>
+              </AuthProvider>
+            </ConfirmProvider>
+            <ToastHost />
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,3 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+
+export type Mutation<Data, Variables = void> = UseMutationResult<Data, Error, Variables>;

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { QueryPlaceholder } from '@/components/QueryView';
+import { useUserQuery } from '@/hooks/use-user';
+import { useAuth } from '@/providers/AuthProvider';
+import { createThemedStyles, SPACING } from '@/theme';
+
+import { MainNavigator } from './MainNavigator';
+import { OnboardingNavigator, SignInNavigator } from './OnboardingNavigators';
+
+export function RootNavigator(): ReactNode {
+  return useAuth().token ? <SignedInNavigator /> : <SignInNavigator />;
+}
+
+function SignedInNavigator(): ReactNode {
+  const styles = useStyles();
+  const userQuery = useUserQuery();
+  if (!userQuery.data) {
+    return (
+      <SafeAreaView style={styles.placeholder}>
+        <QueryPlaceholder query={userQuery} />
+      </SafeAreaView>
+    );
+  }
+  const { role } = userQuery.data;
+  return role ? <MainNavigator key={role} role={role} /> : <OnboardingNavigator />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  placeholder: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    backgroundColor: colors.page,
+  },
+}));

@@ -1,0 +1,31 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootParamList } from './types';
+
+export const LINKING: LinkingOptions<RootParamList> = {
+  prefixes: ['aangan://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          MyJobs: 'my-jobs',
+          MyApplications: 'my-applications',
+          Settings: 'settings',
+        },
+      },
+      Notifications: 'notifications',
+      PrivacyNotice: 'privacy',
+      PostJob: 'post-job',
+      JobDetail: 'jobs/:jobId',
+      Applicants: 'jobs/:jobId/applicants',
+      ProfessionalSearch: 'nearby/:category',
+      ProfessionalProfile: 'professionals/:professionalId',
+      ProfileEditor: 'profile',
+      Agreements: 'agreements',
+      Agreement: 'agreements/:agreementId',
+      AgreementEditor: 'applications/:applicationId/offer',
+    },
+  },
+};

@@ -1,0 +1,55 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Category } from '@/api/schema';
+
+export type TabParamList = {
+  Home: undefined;
+  MyJobs: { group: 'open' | 'hired' | 'closed' } | undefined;
+  MyApplications: undefined;
+  Settings: undefined;
+};
+
+export type RootParamList = {
+  Language: undefined;
+  Phone: undefined;
+  Otp: { phone: string; resendAfterSeconds: number };
+
+  Role: undefined;
+  Name: undefined;
+  Location: undefined;
+  PrivacyNotice: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList>;
+  Notifications: undefined;
+  PostJob: { category?: Category } | undefined;
+  EditJob: { jobId: string };
+  RepostJob: { jobId: string };
+  JobDetail: { jobId: string };
+  Applicants: { jobId: string };
+  ProfessionalSearch: { category: Category; jobId?: string };
+  ProfessionalProfile: { professionalId: string; jobId?: string };
+  ProfileEditor: undefined;
+  Agreements: undefined;
+  Agreement: { agreementId: string };
+  AgreementEditor: { applicationId: string };
+};
+
+export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+  RootParamList,
+  Name
+>;
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  ScreenProps<'Tabs'>
+>;
+
+type AppParamList = RootParamList;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types useNavigation.
+    interface RootParamList extends AppParamList {}
+  }
+}

@@ -1,0 +1,51 @@
+import { addDays } from 'date-fns/addDays';
+import { t } from 'i18next';
+import { z } from 'zod';
+
+import type { AgreementTerms, ApplicationResponse } from '@/api/schema';
+import type { OfferSource } from '@/hooks/use-agreements';
+import { convertToIndiaTime, getTodayInIndia } from '@/lib/dates';
+import { createTextSchema, payPeriodSchema, rupeesSchema } from '@/lib/field-schemas';
+import { LIMITS } from '@/lib/limits';
+import { calculateDailyHours, ISO_WEEKDAYS } from '@/lib/schedule';
+
+const DEFAULT_PAID_HOLIDAYS = 12;
+
+export const termsFormSchema = z
+  .object({
+    salary: rupeesSchema,
+    payPeriod: payPeriodSchema,
+    workingDays: z.array(z.number()).min(1, { error: () => t('validation.chooseDay') }),
+    dailyHours: z.number(),
+    weeklyOffs: z.array(z.number()),
+    paidHolidaysPerYear: z.number(),
+    startDate: z
+      .string()
+      .refine((date) => date >= getTodayInIndia(), { error: () => t('errors.start_date_in_past') }),
+    specialTerms: createTextSchema(LIMITS.specialTermsLength),
+  })
+  .transform((terms): AgreementTerms =>
+    terms.payPeriod === 'visit' ? { ...terms, weeklyOffs: [], paidHolidaysPerYear: 0 } : terms,
+  );
+
+export type TermsFormValues = z.input<typeof termsFormSchema>;
+
+/** Proposes the job's schedule, and the applicant's expected pay limited to the budget. */
+function proposeTerms({ job, professional }: ApplicationResponse): AgreementTerms {
+  const expectedPay = professional.payPeriod === job.payPeriod ? professional.expectedPay : null;
+  return {
+    salary: Math.min(job.budgetMax, Math.max(job.budgetMin, expectedPay ?? job.budgetMax)),
+    payPeriod: job.payPeriod,
+    workingDays: job.schedule.days,
+    dailyHours: calculateDailyHours(job.schedule.shifts),
+    weeklyOffs: ISO_WEEKDAYS.filter((day) => !job.schedule.days.includes(day)),
+    paidHolidaysPerYear: DEFAULT_PAID_HOLIDAYS,
+    startDate: convertToIndiaTime(addDays(new Date(), 1)).isoDate,
+    specialTerms: '',
+  };
+}
+
+export function createTermsValues({ application, baseAgreement }: OfferSource): TermsFormValues {
+  const terms = baseAgreement?.terms ?? proposeTerms(application);
+  return { ...terms, salary: String(terms.salary) };
+}

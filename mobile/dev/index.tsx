@@ -1,0 +1,28 @@
+/** Dev entry point: the production app, pointed at the dev server. */
+import { isRunningInExpoGo, registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import { createDeviceServices } from '@/services/device-services';
+import type { Services } from '@/services/types';
+
+import { createBrowserServices } from './stand-ins/browser-services';
+import { createFakePushService } from './stand-ins/push';
+
+const apiPort = String(Constants.expoConfig?.extra?.apiPort);
+
+function createPhoneServices(): Services {
+  // The API runs on the machine that serves the bundle.
+  const [metroHost] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
+  const services = createDeviceServices(`http://${metroHost}:${apiPort}`);
+  // Expo Go cannot obtain a device token.
+  return isRunningInExpoGo() ? { ...services, push: createFakePushService() } : services;
+}
+
+const services =
+  Platform.OS === 'web'
+    ? createBrowserServices(`http://localhost:${apiPort}`)
+    : createPhoneServices();
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,1 @@
+export { createFakeMapServices as createBrowserMapServices } from './map';

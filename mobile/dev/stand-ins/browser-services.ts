@@ -1,0 +1,18 @@
+import type { Services } from '@/services/types';
+
+import { createBrowserMapServices } from './browser-map';
+import { createFakeConnectivity } from './connectivity';
+import { createFakeServices } from './services';
+
+/** The screenshot script puts `apiUrl` and `token` in sessionStorage. */
+export function createBrowserServices(defaultApiUrl: string): Services {
+  const connectivity = createFakeConnectivity();
+  window.addEventListener('online', () => connectivity.setOnline(true));
+  window.addEventListener('offline', () => connectivity.setOnline(false));
+  const apiUrl = sessionStorage.getItem('apiUrl') ?? defaultApiUrl;
+  return {
+    ...createFakeServices(apiUrl, sessionStorage.getItem('token')),
+    connectivity,
+    map: createBrowserMapServices(),
+  };
+}

@@ -1,0 +1,29 @@
+import { createFakeConnectivity } from '@dev/stand-ins/connectivity';
+
+/** The simulated network between the tests and the server. It is reset before each test. */
+export const network = {
+  connectivity: createFakeConnectivity(),
+  isOnline: true,
+  droppedRequestPattern: undefined as RegExp | undefined,
+
+  setOnline(isOnline: boolean) {
+    this.isOnline = isOnline;
+    this.connectivity.setOnline(isOnline);
+  },
+
+  /** The next request whose `METHOD /path` matches reaches the server, but gets no response. */
+  dropNextResponse(pattern: RegExp) {
+    this.droppedRequestPattern = pattern;
+  },
+
+  shouldDropResponse(requestLine: string) {
+    if (!this.droppedRequestPattern?.test(requestLine)) return false;
+    this.droppedRequestPattern = undefined;
+    return true;
+  },
+
+  resetState() {
+    this.setOnline(true);
+    this.droppedRequestPattern = undefined;
+  },
+};

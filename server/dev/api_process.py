@@ -22,7 +22,7 @@ class ApiProcess(NamedTuple):
 
 
 @contextmanager
-def run_api_process(settings: DevSettings) -> Iterator[ApiProcess]:
+def run_api_process(settings: DevSettings, module_name: str = __name__) -> Iterator[ApiProcess]:
     """Yield at once. Connections wait in the socket's backlog until the API has started."""
     environment = {
         "DATABASE_URL": settings.database_url,
@@ -33,7 +33,7 @@ def run_api_process(settings: DevSettings) -> Iterator[ApiProcess]:
     with socket.create_server((HOST, 0)) as listener:
         port = listener.getsockname()[1]
         process = subprocess.Popen(
-            [sys.executable, "-m", __name__, str(listener.fileno())],
+            [sys.executable, "-m", module_name, str(listener.fileno())],
             cwd=SERVER_DIRECTORY,
             env=os.environ | environment,
             pass_fds=[listener.fileno()],

@@ -12,9 +12,13 @@ from aangan.blocks.queries import build_not_hidden_condition
 from aangan.clock import get_current_time
 from aangan.geo.search import RingStatement, build_ring_statement, find_nearby
 from aangan.jobs.schemas import JobFeedQuery
-from aangan.models import Application, ApplicationStatus, Job, PayPeriod, User
+from aangan.models import Application, ApplicationStatus, Job, PayPeriod, ProfessionalProfile, User
+from aangan.models.base import Point
 from aangan.pagination import Page
-from aangan.professionals.service import get_profile
+
+SEARCH_AREA_STATEMENT = select(
+    ProfessionalProfile.cell_lat, ProfessionalProfile.cell_lng, ProfessionalProfile.radius_km
+).where(ProfessionalProfile.user_id == bindparam("viewer_id"))
 
 FEED_ROWS_STATEMENT = (
     select(Job, Application.status)
@@ -53,7 +57,8 @@ def build_feed_statement(*, has_category: bool, has_pay_filter: bool) -> RingSta
 async def find_nearby_jobs(
     session: AsyncSession, professional: User, query: JobFeedQuery
 ) -> Page[FeedItem]:
-    profile = await get_profile(session, professional)
+    search_areas = await session.execute(SEARCH_AREA_STATEMENT, {"viewer_id": professional.id})
+    cell_lat, cell_lng, radius_km = search_areas.one()
     statement = build_feed_statement(
         has_category=query.category is not None,
         has_pay_filter=query.min_pay is not None or query.pay_period is not None,
@@ -68,8 +73,8 @@ async def find_nearby_jobs(
             "pay_period": query.pay_period or PayPeriod.MONTH,
             "min_pay": query.min_pay or 0,
         },
-        origin=profile.cell_center,
-        max_distance_km=min(profile.radius_km, query.max_distance_km or profile.radius_km),
+        origin=Point(cell_lat, cell_lng),
+        max_distance_km=min(radius_km, query.max_distance_km or radius_km),
         cursor=query.cursor,
     )
     rows = await session.execute(

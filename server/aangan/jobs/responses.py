@@ -27,7 +27,7 @@ def build_job_summary(job: Job) -> JobSummary:
 
 def build_feed_job(item: FeedItem) -> FeedJob:
     return FeedJob(
-        **dict(build_job_summary(item.job)),
+        **vars(build_job_summary(item.job)),
         distance_km=round_distance_km(item.distance_km),
         application_status=item.application_status,
     )
@@ -35,7 +35,7 @@ def build_feed_job(item: FeedItem) -> FeedJob:
 
 def build_owned_job(job: Job, counts: ApplicantCounts) -> OwnedJob:
     return OwnedJob(
-        **dict(build_job_summary(job)),
+        **vars(build_job_summary(job)),
         applicant_count=counts.total_count,
         unread_applicant_count=counts.unread_count,
     )
@@ -45,7 +45,7 @@ def build_job_response(view: JobView, viewer: User) -> JobResponse:
     job = view.job
     is_party = viewer.id in (job.owner_id, job.hired_user_id)
     return JobResponse(
-        **dict(build_job_summary(job)),
+        **vars(build_job_summary(job)),
         description=job.description,
         owner=PartyResponse.model_validate(job.owner),
         location=Location.model_validate(job.location) if is_party else None,

@@ -7,7 +7,7 @@ def build_professional_response(
     profile: ProfessionalProfile, distance_km: float | None
 ) -> ProfessionalResponse:
     return ProfessionalResponse(
-        **dict(ProfileResponse.model_validate(profile)),
+        **vars(ProfileResponse.model_validate(profile)),
         id=profile.user_id,
         display_name=profile.user.display_name,
         photo_url=profile.user.photo_url,

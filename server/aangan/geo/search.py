@@ -32,6 +32,7 @@ from sqlalchemy.types import TypeEngine
 from aangan.geo.cells import apply_haversine, snap_to_cell_center
 from aangan.geo.coverage import compute_bounding_box, cover_circle
 from aangan.models.base import GeohashCellMixin, Point
+from aangan.models.professionals import MAX_RADIUS_KM
 from aangan.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
 
 FIRST_RING_WIDTH_KM = 0.25
@@ -41,7 +42,7 @@ ROUNDING_MARGIN_KM = 1e-6
 
 
 class NearbyMatch(NamedTuple):
-    distance_km: Annotated[float, Field(ge=0, allow_inf_nan=False)]
+    distance_km: Annotated[float, Field(ge=0, le=MAX_RADIUS_KM)]
     id: UUID
 
 

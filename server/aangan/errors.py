@@ -11,6 +11,8 @@ from aangan.clock import get_current_time
 
 class ErrorCode(StrEnum):
     INTERNAL_ERROR = auto()
+    SERVICE_UNAVAILABLE = auto()
+    STORAGE_FULL = auto()
     NOT_AUTHENTICATED = auto()
     NOT_FOUND = auto()
     WRONG_ROLE = auto()

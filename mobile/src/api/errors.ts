@@ -3,6 +3,13 @@ import type { ErrorCode, ErrorResponse } from './schema';
 /** `offline` means that no response arrived. */
 export type ApiErrorCode = ErrorCode | 'offline';
 
+const RETRYABLE_CODES: ApiErrorCode[] = [
+  'offline',
+  'internal_error',
+  'service_unavailable',
+  'storage_full',
+];
+
 export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
@@ -19,5 +26,5 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiEr
 }
 
 export function isRetryableError(error: unknown): boolean {
-  return hasErrorCode(error, 'offline') || hasErrorCode(error, 'internal_error');
+  return error instanceof ApiError && RETRYABLE_CODES.includes(error.code);
 }

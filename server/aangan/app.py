@@ -3,12 +3,13 @@ from contextlib import asynccontextmanager
 from typing import Any
 
 from fastapi import FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
+from aangan.account.router import router as account_router
 from aangan.agreements.router import router as agreements_router
 from aangan.applications.router import router as applications_router
 from aangan.auth.router import router as auth_router
+from aangan.body_limit import JsonBodyLimitMiddleware
 from aangan.chat.dispatcher import EventDispatcher
 from aangan.chat.frames import build_frame_schemas
 from aangan.chat.router import router as chat_router
@@ -19,6 +20,7 @@ from aangan.error_handlers import ErrorResponse, register_error_handlers
 from aangan.health.router import router as health_router
 from aangan.hiring.router import router as hiring_router
 from aangan.jobs.router import router as jobs_router
+from aangan.kyc.router import router as kyc_router
 from aangan.media.formats import DOCUMENT_CONTENT_TYPES
 from aangan.media.router import router as media_router
 from aangan.moderation.router import router as moderation_router
@@ -45,6 +47,8 @@ ROUTERS = (
     socket_router,
     media_router,
     moderation_router,
+    kyc_router,
+    account_router,
 )
 
 
@@ -86,7 +90,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
         compresslevel=5,
         exclude_content_types=DEFAULT_EXCLUDED_CONTENT_TYPES + DOCUMENT_CONTENT_TYPES,
     )
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.add_middleware(JsonBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

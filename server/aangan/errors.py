@@ -30,6 +30,11 @@ class ErrorCode(StrEnum):
 
     ONBOARDING_REQUIRED = auto()
     ALREADY_ONBOARDED = auto()
+    ROLE_SWITCH_BLOCKED = auto()
+
+    KYC_UNAVAILABLE = auto()
+    KYC_LOCKED = auto()
+    KYC_ALREADY_VERIFIED = auto()
 
     JOB_NOT_OPEN = auto()
     JOB_CATEGORY_LOCKED = auto()

@@ -1,7 +1,7 @@
 """Sliding-window rate limits, counted from the rows that the limited action creates."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -18,10 +18,10 @@ class RateLimit:
     error_code: ErrorCode
 
 
-async def check_rate_limit(
+async def find_retry_time(
     session: AsyncSession, limit: RateLimit, model: type[Record], condition: ColumnElement[bool]
-) -> None:
-    """Raise `RateLimitError` if `limit.max_count` matching rows were created within the window."""
+) -> datetime | None:
+    """Return the time at which `limit` stops applying, or None if it does not apply."""
     oldest_counted_time = await session.scalar(
         select(model.created_at)
         .where(condition, model.created_at > get_current_time() - limit.window)
@@ -29,8 +29,14 @@ async def check_rate_limit(
         .offset(limit.max_count - 1)
         .limit(1)
     )
-    if oldest_counted_time is not None:
-        retry_at = oldest_counted_time + limit.window
+    return None if oldest_counted_time is None else oldest_counted_time + limit.window
+
+
+async def check_rate_limit(
+    session: AsyncSession, limit: RateLimit, model: type[Record], condition: ColumnElement[bool]
+) -> None:
+    """Raise `RateLimitError` if `limit.max_count` matching rows were created within the window."""
+    if retry_at := await find_retry_time(session, limit, model, condition):
         raise RateLimitError(
             limit.error_code,
             f"Limit {limit.error_code} applies until {retry_at.isoformat(timespec='seconds')}",

@@ -12,7 +12,9 @@ from aangan.context import AppContext
 from aangan.database import create_engine, create_session_factory
 from aangan.hiring.tasks import expire_jobs
 from aangan.jobs.tasks import send_expiry_reminders
+from aangan.kyc.tasks import delete_stale_kyc_rejections, poll_pending_kyc_attempts
 from aangan.media.tasks import delete_unused_media
+from aangan.moderation.tasks import delete_expired_reports
 from aangan.notifications.tasks import deliver_pushes
 from aangan.outbox.tasks import deliver_mails
 from aangan.providers import Providers
@@ -23,9 +25,12 @@ TaskFunction = Callable[[AppContext], Coroutine[None, None, None]]
 TASK_INTERVALS: dict[TaskFunction, timedelta] = {
     deliver_pushes: timedelta(seconds=2),
     deliver_mails: timedelta(seconds=2),
+    poll_pending_kyc_attempts: timedelta(seconds=5),
     expire_jobs: timedelta(minutes=1),
     send_expiry_reminders: timedelta(minutes=10),
     delete_stale_otp_records: timedelta(hours=1),
+    delete_stale_kyc_rejections: timedelta(hours=1),
+    delete_expired_reports: timedelta(hours=1),
     delete_unused_media: timedelta(hours=1),
 }
 

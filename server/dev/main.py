@@ -17,6 +17,8 @@ from aangan.context import AppContext
 from aangan.providers import Providers
 from aangan.worker import create_worker
 from dev.fakes import FakeMailSender, FakePushSender, FakeSmsSender
+from dev.kyc.provider import FakeKycProvider
+from dev.kyc.router import create_kyc_router
 from dev.router import create_dev_router
 from dev.settings import DevSettings
 from dev.token_adapter import QueryTokenMiddleware
@@ -25,11 +27,16 @@ from dev.token_adapter import QueryTokenMiddleware
 def create_dev_app(settings: DevSettings) -> FastAPI:
     sms_sender = FakeSmsSender()
     push_sender = FakePushSender()
+    kyc_provider = FakeKycProvider()
     providers = Providers(
-        sms_sender=sms_sender, push_sender=push_sender, mail_sender=FakeMailSender()
+        sms_sender=sms_sender,
+        push_sender=push_sender,
+        mail_sender=FakeMailSender(),
+        kyc_provider=kyc_provider,
     )
     app = create_app(settings, providers)
     app.include_router(create_dev_router(sms_sender, push_sender))
+    app.include_router(create_kyc_router(kyc_provider))
     # The screenshot script loads the app in a browser, from another local port.
     app.add_middleware(
         CORSMiddleware,

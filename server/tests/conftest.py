@@ -11,6 +11,7 @@ from aangan.models import Base
 from aangan.providers import Providers
 from dev.database import create_temporary_database
 from dev.fakes import FakeMailSender, FakePushSender, FakeSmsSender
+from dev.kyc.provider import FakeKycProvider
 from dev.settings import DevSettings
 from tests.support.chat import create_conversation
 from tests.support.clients import ApiClient
@@ -55,7 +56,10 @@ def settings(database_url, tmp_path):
 @pytest.fixture
 def providers():
     return Providers(
-        sms_sender=FakeSmsSender(), push_sender=FakePushSender(), mail_sender=FakeMailSender()
+        sms_sender=FakeSmsSender(),
+        push_sender=FakePushSender(),
+        mail_sender=FakeMailSender(),
+        kyc_provider=FakeKycProvider(),
     )
 
 

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from aangan.auth.sessions import authenticate_token
@@ -14,11 +14,17 @@ Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(
 
 
 async def get_auth_session(
-    context: Context, session: Session, credentials: Credentials
+    request: Request, context: Context, session: Session, credentials: Credentials
 ) -> AuthSession:
+    """Authenticate the caller, and lock their user row unless the request is a GET.
+
+    A user's writes therefore run one at a time, and none overlaps a role switch or a deletion.
+    """
     if credentials is None:
         raise NotAuthenticatedError("The Authorization header must hold a bearer token")
-    return await authenticate_token(session, context.settings, credentials.credentials)
+    return await authenticate_token(
+        session, context.settings, credentials.credentials, should_lock_user=request.method != "GET"
+    )
 
 
 CurrentAuthSession = Annotated[AuthSession, Depends(get_auth_session)]
@@ -31,6 +37,16 @@ async def get_onboarded_user(auth_session: CurrentAuthSession) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_onboarded_user)]
+
+
+async def get_detached_user(request: Request, context: Context, credentials: Credentials) -> User:
+    async with context.session_factory() as session:
+        auth_session = await get_auth_session(request, context, session, credentials)
+    return await get_onboarded_user(auth_session)
+
+
+# For routes that wait for an upload or a provider: it holds no database connection and no lock.
+DetachedUser = Annotated[User, Depends(get_detached_user)]
 
 
 def require_role(user: User, role: Role) -> User:

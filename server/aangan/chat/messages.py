@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aangan.auth.sessions import require_locked_user
 from aangan.blocks.queries import build_pair_blocked_condition, is_pair_blocked
 from aangan.chat.frames import ReadPosition
 from aangan.chat.queries import IS_UNREAD_BY_MEMBER, MEMBER_IDS, MESSAGE_STATEMENT, get_member
@@ -16,7 +17,7 @@ from aangan.errors import ApiError, ConflictError, ErrorCode, NotFoundError
 from aangan.events.schemas import MessageEvent, ReadEvent, TypingEvent
 from aangan.events.service import PUBLISH_EXPRESSION, publish_event
 from aangan.media.queries import get_attachable_media
-from aangan.models import Conversation, ConversationMember, MediaKind, Message, User
+from aangan.models import Conversation, ConversationMember, MediaKind, Message, MessageType, User
 from aangan.notifications.messages import mark_message_notification_read, send_message_notification
 
 IS_CALLER_MEMBERSHIP = (ConversationMember.conversation_id == bindparam("target_id")) & (
@@ -97,6 +98,9 @@ async def store_message(
     request: MessageSendRequest,
     origin_socket_id: UUID | None,
 ) -> Message:
+    if request.type != MessageType.TEXT:
+        # A deletion erases the sender's media and locations, so none may be stored after it.
+        await require_locked_user(session, sender_id)
     sequence_number, recipient_id = await allocate_sequence_number(
         session, sender_id, request.conversation_id
     )

@@ -1,11 +1,13 @@
 import sys
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
 
-from aangan.auth.dependencies import Credentials, CurrentUser, get_auth_session, get_onboarded_user
+from aangan.auth.dependencies import (
+    CurrentUser,
+    DetachedUser,
+)
 from aangan.dependencies import Context, Session
 from aangan.errors import NotFoundError
 from aangan.media import queries, service
@@ -15,7 +17,7 @@ from aangan.media.multipart import receive_upload
 from aangan.media.responses import build_media_response
 from aangan.media.schemas import MediaResponse
 from aangan.media.storage import get_media_files
-from aangan.models import MediaKind, User
+from aangan.models import MediaKind
 
 UPLOAD_FORM_SCHEMA = {
     "type": "object",
@@ -39,22 +41,13 @@ DOWNLOAD_HEADERS = {
 router = APIRouter(tags=["media"])
 
 
-async def get_uploader(context: Context, credentials: Credentials) -> User:
-    # Not CurrentUser, whose database connection would be held for the whole upload.
-    async with context.session_factory() as session:
-        user = await get_onboarded_user(await get_auth_session(context, session, credentials))
-        await service.check_upload_limit(session, user)
-    return user
-
-
 # receive_upload replaces the app's body limit with one per kind, whose error has a code.
 @router.post("/media", status_code=201, max_body_size=sys.maxsize, openapi_extra=UPLOAD_OPENAPI)
 async def upload_media(
-    kind: MediaKind,
-    request: Request,
-    context: Context,
-    user: Annotated[User, Depends(get_uploader)],
+    kind: MediaKind, request: Request, context: Context, user: DetachedUser
 ) -> MediaResponse:
+    async with context.session_factory() as session:
+        await service.check_upload_limit(session, user)
     async with receive_upload(request, kind) as upload:
         media = await service.store_upload(
             context.session_factory, context.settings, user, kind, upload

@@ -9,8 +9,10 @@ from aiofiles.tempfile import TemporaryDirectory
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import UploadFile
 
+from aangan.auth.sessions import lock_user
 from aangan.database import SessionFactory
-from aangan.errors import ErrorCode
+from aangan.errors import ErrorCode, NotAuthenticatedError
+from aangan.media.cleanup import delete_media
 from aangan.media.documents import process_document
 from aangan.media.file_names import build_file_name
 from aangan.media.images import process_image
@@ -66,7 +68,19 @@ async def store_upload(
         async with session_factory.begin() as session:
             session.add(media)
         await asyncio.to_thread(move_files, files, get_media_files(settings, media.id))
+    await discard_if_owner_deleted(session_factory, settings, owner, media)
     return media
+
+
+async def discard_if_owner_deleted(
+    session_factory: SessionFactory, settings: Settings, owner: User, media: Media
+) -> None:
+    """Delete `media` and raise if the account of `owner` was deleted during the upload."""
+    async with session_factory() as session:
+        if await lock_user(session, owner.id) is None:
+            await delete_media(settings, session, media)
+            await session.commit()
+            raise NotAuthenticatedError(f"user {owner.id} was deleted during the upload")
 
 
 async def copy_upload(upload: UploadFile, output_path: Path) -> None:

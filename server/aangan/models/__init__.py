@@ -19,15 +19,17 @@ from aangan.models.chat import (
 )
 from aangan.models.enums import Category, Language, PayPeriod
 from aangan.models.jobs import Job, JobInvitation, JobStatus
+from aangan.models.kyc import KYC_REJECTION_REASONS, KycAttempt, KycFailReason, KycRejection
 from aangan.models.media import Media, MediaKind
 from aangan.models.moderation import Report, ReportMedia
 from aangan.models.notifications import DevicePlatform, DeviceToken, Notification, NotificationKind
 from aangan.models.outbox import OutboxMail, OutboxPush, OutboxRecord
 from aangan.models.professionals import KycStatus, ProfessionalProfile
-from aangan.models.users import Role, User
+from aangan.models.users import PushTopic, Role, User
 
 __all__ = [
     "ACTIVE_APPLICATION_STATUSES",
+    "KYC_REJECTION_REASONS",
     "Agreement",
     "AgreementStatus",
     "Application",
@@ -43,6 +45,9 @@ __all__ = [
     "Job",
     "JobInvitation",
     "JobStatus",
+    "KycAttempt",
+    "KycFailReason",
+    "KycRejection",
     "KycStatus",
     "Language",
     "Media",
@@ -58,6 +63,7 @@ __all__ = [
     "OutboxRecord",
     "PayPeriod",
     "ProfessionalProfile",
+    "PushTopic",
     "QuickReplyCode",
     "RejectionReason",
     "Report",

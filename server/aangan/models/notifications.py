@@ -8,6 +8,7 @@ from aangan.models.agreements import Agreement
 from aangan.models.applications import RejectionReason
 from aangan.models.base import Record
 from aangan.models.jobs import Job
+from aangan.models.kyc import KycAttempt
 from aangan.models.users import User
 
 
@@ -22,6 +23,7 @@ class NotificationKind(StrEnum):
     JOB_INVITATION = auto()
     JOB_EXPIRING = auto()
     MESSAGE = auto()
+    KYC_RESULT = auto()
 
 
 class Notification(Record):
@@ -31,6 +33,7 @@ class Notification(Record):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where="NOT is_read"),
+        Index(None, "kyc_attempt_id", postgresql_where="kyc_attempt_id IS NOT NULL"),
         UniqueConstraint("conversation_id", "user_id"),
     )
 
@@ -46,6 +49,9 @@ class Notification(Record):
     conversation_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("conversations.id", ondelete="CASCADE")
     )
+    kyc_attempt_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("kyc_attempts.id", ondelete="CASCADE")
+    )
     rejection_reason: Mapped[RejectionReason | None]
     is_read: Mapped[bool] = mapped_column(default=False)
 
@@ -53,10 +59,11 @@ class Notification(Record):
     actor: Mapped[User | None] = relationship(foreign_keys=actor_id, lazy="raise")
     job: Mapped[Job | None] = relationship(lazy="raise")
     agreement: Mapped[Agreement | None] = relationship(lazy="raise")
+    kyc_attempt: Mapped[KycAttempt | None] = relationship(lazy="raise")
 
     @property
     def ref_id(self) -> UUID | None:
-        return self.conversation_id or self.agreement_id or self.job_id
+        return self.conversation_id or self.agreement_id or self.job_id or self.kyc_attempt_id
 
 
 class DevicePlatform(StrEnum):

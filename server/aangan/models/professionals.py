@@ -1,7 +1,8 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, String
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -55,6 +56,8 @@ class ProfessionalProfile(GeohashCellMixin, Base):
     pay_period: Mapped[PayPeriod] = mapped_column(default=PayPeriod.MONTH)
     radius_km: Mapped[int] = mapped_column(default=DEFAULT_RADIUS_KM)
     kyc_status: Mapped[KycStatus] = mapped_column(default=KycStatus.NONE)
+    kyc_verified_at: Mapped[datetime | None]
+    id_last4: Mapped[str | None] = mapped_column(String(4))
     # Derived by sync_search_columns, and stored because the partial index needs a column.
     is_searchable: Mapped[bool] = mapped_column(default=False)
 

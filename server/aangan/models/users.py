@@ -3,9 +3,10 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aangan.models.base import Point, Record
+from aangan.models.base import Point, Record, create_enum_type
 from aangan.models.enums import Language
 from aangan.models.media import build_thumbnail_url
 
@@ -13,6 +14,13 @@ from aangan.models.media import build_thumbnail_url
 class Role(StrEnum):
     HOMEOWNER = auto()
     PROFESSIONAL = auto()
+
+
+class PushTopic(StrEnum):
+    MESSAGES = auto()
+    APPLICATIONS = auto()
+    AGREEMENTS = auto()
+    JOBS = auto()
 
 
 class User(Record):
@@ -37,6 +45,9 @@ class User(Record):
     address_line: Mapped[str] = mapped_column(default="")
     terms_accepted_at: Mapped[datetime | None]
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id"))
+    disabled_push_topics: Mapped[list[PushTopic]] = mapped_column(
+        ARRAY(create_enum_type(PushTopic)), default=list, server_default="{}"
+    )
     # A deleted account keeps its row, because messages and signed agreements refer to it.
     deleted_at: Mapped[datetime | None]
 

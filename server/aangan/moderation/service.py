@@ -13,8 +13,6 @@ from aangan.users.queries import get_other_user
 async def block_user(session: AsyncSession, blocker: User, blocked_id: UUID) -> None:
     """Block a user, and end the pair's active applications and sent agreements."""
     await get_other_user(session, blocker, blocked_id)
-    await create_block(session, blocker, blocked_id)
-
     statement = (
         select(Application.id, Application.professional_id)
         .join(Application.job)
@@ -24,8 +22,12 @@ async def block_user(session: AsyncSession, blocker: User, blocked_id: UUID) -> 
         )
         .order_by(Job.id)
     )
-    # Lock the jobs, then query again: a concurrent hire may have ended an application.
-    await session.execute(statement.with_for_update(key_share=True, of=Job))
+    lock_statement = statement.with_for_update(key_share=True, of=Job)
+    # The block's foreign key locks the blocked user; delete_account locks the jobs before that row.
+    await session.execute(lock_statement)
+    await create_block(session, blocker, blocked_id)
+    # Lock the jobs of newer applications, then query again: a concurrent hire may have ended one.
+    await session.execute(lock_statement)
     for application_id, professional_id in await session.execute(statement):
         if professional_id == blocker.id:
             await withdraw_application(session, blocker, application_id)

@@ -1,5 +1,7 @@
 """Device tokens and the outbox records addressed to them."""
 
+import asyncio
+import logging
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
@@ -7,7 +9,32 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.database import acquire_advisory_lock
-from aangan.models import AuthSession, DevicePlatform, DeviceToken, OutboxPush
+from aangan.models import (
+    AuthSession,
+    DevicePlatform,
+    DeviceToken,
+    NotificationKind,
+    OutboxPush,
+    PushTopic,
+)
+from aangan.providers.push import PushSender
+
+REGISTRATION_TIMEOUT_SECONDS = 15
+
+# The toggle that controls the pushes of each kind. A kind without one is always pushed.
+PUSH_TOPICS: dict[NotificationKind, PushTopic | None] = {
+    NotificationKind.MESSAGE: PushTopic.MESSAGES,
+    NotificationKind.APPLICATION: PushTopic.APPLICATIONS,
+    NotificationKind.APPLICATION_SHORTLISTED: PushTopic.APPLICATIONS,
+    NotificationKind.APPLICATION_REJECTED: PushTopic.APPLICATIONS,
+    NotificationKind.AGREEMENT_SENT: PushTopic.AGREEMENTS,
+    NotificationKind.AGREEMENT_ACCEPTED: PushTopic.AGREEMENTS,
+    NotificationKind.AGREEMENT_DECLINED: PushTopic.AGREEMENTS,
+    NotificationKind.AGREEMENT_WITHDRAWN: PushTopic.AGREEMENTS,
+    NotificationKind.JOB_INVITATION: PushTopic.JOBS,
+    NotificationKind.JOB_EXPIRING: PushTopic.JOBS,
+    NotificationKind.KYC_RESULT: None,
+}
 
 # FOR KEY SHARE prevents a concurrent sign-out from deleting a token before its push is inserted.
 DEVICE_TOKEN_IDS_STATEMENT = (
@@ -16,6 +43,8 @@ DEVICE_TOKEN_IDS_STATEMENT = (
     .where(AuthSession.user_id == bindparam("user_id"))
     .with_for_update(read=True, key_share=True, of=DeviceToken)
 )
+
+logger = logging.getLogger(__name__)
 
 
 async def save_device_token(
@@ -34,6 +63,15 @@ async def save_device_token(
         .values(auth_session_id=auth_session.id, token=token, platform=platform)
         .on_conflict_do_nothing()
     )
+
+
+async def register_with_sender(sender: PushSender, token: str, platform: DevicePlatform) -> None:
+    """Register `token`, and only log a failure: `deliver_push` registers it before each retry."""
+    try:
+        async with asyncio.timeout(REGISTRATION_TIMEOUT_SECONDS):
+            await sender.register_token(token, platform)
+    except Exception:
+        logger.exception("register_token failed for platform %s", platform)
 
 
 async def enqueue_pushes(session: AsyncSession, notification_id: UUID, user_id: UUID) -> None:

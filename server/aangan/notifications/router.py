@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
 from aangan.auth.dependencies import CurrentAuthSession, CurrentUser
 from aangan.dependencies import Context, Session
@@ -30,8 +30,12 @@ async def mark_notifications_read(
 
 @router.put("/me/device-token", status_code=204)
 async def register_device_token(
-    body: DeviceTokenRequest, auth_session: CurrentAuthSession, context: Context, session: Session
+    body: DeviceTokenRequest,
+    auth_session: CurrentAuthSession,
+    context: Context,
+    session: Session,
+    background_tasks: BackgroundTasks,
 ) -> None:
     await push.save_device_token(session, auth_session, body.token, body.platform)
-    if context.providers.push_sender:
-        await context.providers.push_sender.register_token(body.token, body.platform)
+    if sender := context.providers.push_sender:
+        background_tasks.add_task(push.register_with_sender, sender, body.token, body.platform)

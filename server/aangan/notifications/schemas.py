@@ -11,7 +11,7 @@ class NotificationResponse(Schema):
     id: UUID
     kind: NotificationKind
     ref_id: UUID | None
-    """The conversation (`message`), agreement (`agreement_*`) or job. Null if it was deleted."""
+    """By `kind`: a conversation, agreement, eKYC attempt or job. Null if it was deleted."""
     title: str
     body: str | None
     read: bool

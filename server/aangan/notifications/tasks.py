@@ -5,6 +5,7 @@ from sqlalchemy.orm import joinedload
 
 from aangan.context import AppContext
 from aangan.models import DeviceToken, Notification, OutboxPush
+from aangan.notifications.push import PUSH_TOPICS
 from aangan.notifications.responses import NOTIFICATION_LOAD_OPTIONS, build_notification_response
 from aangan.outbox.service import deliver_due_records
 from aangan.providers.push import PushPayload, PushSender
@@ -24,6 +25,11 @@ async def deliver_push(sender: PushSender | None, session: AsyncSession, push: O
         push.notification_id,
         options=[*NOTIFICATION_LOAD_OPTIONS, joinedload(Notification.user)],
     )
+    if PUSH_TOPICS[notification.kind] in notification.user.disabled_push_topics:
+        return
+    if push.failed_attempt_count > 0:
+        # The previous attempt may have failed because the token's registration did.
+        await sender.register_token(device_token.token, device_token.platform)
     response = build_notification_response(notification, notification.user.language)
     data = response.model_dump(mode="json", include={"id", "kind", "ref_id"}, exclude_none=True)
     payload = PushPayload(response.title, response.body, data)

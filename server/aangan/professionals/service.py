@@ -1,6 +1,5 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aangan.database import lock_and_reload
 from aangan.geo.cells import assign_cell, measure_distance_km
 from aangan.models import ProfessionalProfile, Role, User
 from aangan.models.base import Point
@@ -29,8 +28,6 @@ def sync_search_columns(profile: ProfessionalProfile) -> None:
 async def update_profile(
     session: AsyncSession, professional: User, request: ProfileRequest
 ) -> ProfessionalProfile:
-    # Lock the user row so that a concurrent change of location is not overwritten.
-    await lock_and_reload(session, professional)
     profile = await get_profile(session, professional)
     profile.assign_columns(request.model_dump(by_alias=False))
     sync_search_columns(profile)

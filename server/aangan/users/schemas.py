@@ -5,9 +5,9 @@ from uuid import UUID
 from pydantic import Field
 
 from aangan.geo.schemas import IndianLocation, Location
-from aangan.models import Language, Role
+from aangan.models import Language, PushTopic, Role
 from aangan.schemas.base import Schema
-from aangan.schemas.fields import AddressLine, AreaLabel
+from aangan.schemas.fields import DEDUPLICATED, AddressLine, AreaLabel
 from aangan.schemas.text import SINGLE_LINE
 
 DisplayName = Annotated[str, Field(min_length=1, max_length=60), SINGLE_LINE]
@@ -32,6 +32,7 @@ class UserUpdateRequest(Schema):
     location: IndianLocation | None = None
     area_label: AreaLabel | None = None
     address_line: AddressLine | None = None
+    disabled_push_topics: Annotated[list[PushTopic], DEDUPLICATED] | None = None
 
 
 class PhotoRequest(Schema):
@@ -39,9 +40,7 @@ class PhotoRequest(Schema):
     """An image that the caller uploaded."""
 
 
-class UserResponse(Schema):
-    """The caller's own account. The nullable fields are null until onboarding ends."""
-
+class UserDetails(Schema):
     id: UUID
     role: Role | None
     display_name: str | None
@@ -50,4 +49,11 @@ class UserResponse(Schema):
     location: Location | None
     area_label: str | None
     address_line: str
+    disabled_push_topics: list[PushTopic]
     created_at: datetime
+
+
+class UserResponse(UserDetails):
+    """The caller's own account. The nullable fields are null until onboarding ends."""
+
+    grievance_email: str

@@ -3,7 +3,6 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.clock import get_current_time
-from aangan.database import lock_and_reload
 from aangan.errors import ConflictError, ErrorCode
 from aangan.media.queries import get_attachable_media
 from aangan.models import MediaKind, User
@@ -15,7 +14,6 @@ async def complete_onboarding(
     session: AsyncSession, user: User, request: OnboardingRequest
 ) -> None:
     """Set the role and details. A retry succeeds, but cannot change the role."""
-    await lock_and_reload(session, user)
     if user.role not in (None, request.role):
         raise ConflictError(ErrorCode.ALREADY_ONBOARDED, f"role is already {user.role}")
     user.role = request.role
@@ -25,8 +23,9 @@ async def complete_onboarding(
 
 
 async def update_user(session: AsyncSession, user: User, request: UserUpdateRequest) -> None:
-    await lock_and_reload(session, user)
     assign_details(user, request)
+    if request.disabled_push_topics is not None:
+        user.disabled_push_topics = request.disabled_push_topics
     await sync_profile(session, user)
 
 

@@ -20,6 +20,7 @@ from aangan.professionals.service import update_profile
 from aangan.settings import Settings
 from aangan.users.schemas import OnboardingRequest
 from aangan.users.service import complete_onboarding
+from dev.kyc.provider import SAMPLE_ID_LAST4
 from dev.seed.cities import CITIES, City
 from dev.seed.conversations import ConversationSeeder
 from dev.seed.job_templates import APPLICATION_NOTES, JOB_TEMPLATES, JobTemplate
@@ -96,6 +97,8 @@ class CitySeeder:
         profile = await update_profile(self.session, user, request)
         if user_number % 2 == 0:
             profile.kyc_status = KycStatus.VERIFIED
+            profile.kyc_verified_at = user.created_at
+            profile.id_last4 = SAMPLE_ID_LAST4
         return user
 
     async def post_job(self, owner: User, template: JobTemplate, applicants: list[User]) -> None:

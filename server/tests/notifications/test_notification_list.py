@@ -40,7 +40,8 @@ async def test_rejection_notification_states_reason(homeowner, professional, job
 
 
 def test_every_language_has_text_for_every_notification():
-    keys = {f"notification.{name}" for name in [*NotificationKind, *RejectionReason]}
+    names = {*NotificationKind, *RejectionReason, "kyc_verified", "kyc_failed"} - {"kyc_result"}
+    keys = {f"notification.{name}" for name in names}
 
     for language in Language:
         assert keys - load_catalog(language).keys() == set(), language

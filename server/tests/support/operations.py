@@ -22,7 +22,9 @@ PROFESSIONAL_OPERATIONS = {
     "create_application",
     "decline_agreement",
     "get_job_feed",
+    "get_kyc_status",
     "get_profile",
+    "start_kyc_attempt",
     "update_profile",
     "withdraw_application",
 }

@@ -1,0 +1,1 @@
+"""A fake identity provider and its consent page."""

@@ -1,24 +1,64 @@
 from collections.abc import Awaitable, Callable
 from typing import Any, TypeVar
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, make_url, select
+from sqlalchemy import (
+    ColumnElement,
+    Dialect,
+    Select,
+    SQLColumnExpression,
+    event,
+    func,
+    make_url,
+    select,
+)
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
     create_async_engine,
 )
+from sqlalchemy.pool import ConnectionPoolEntry
+
+CONNECT_TIMEOUT_SECONDS = 10
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
 ValueT = TypeVar("ValueT")
 
 
+class DatabaseConnectionError(ConnectionError):
+    """PostgreSQL is unreachable or refused a new connection."""
+
+
 def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
     """Create an asyncpg engine from a plain `postgresql://` URL."""
     url = make_url(database_url).set(drivername="postgresql+asyncpg")
     # hide_parameters keeps names and addresses out of logged database errors.
-    return create_async_engine(url, hide_parameters=True, **engine_options)
+    engine = create_async_engine(url, hide_parameters=True, **engine_options)
+    event.listen(engine.sync_engine, "do_connect", open_connection)
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
+
+
+def open_connection(
+    dialect: Dialect, _entry: ConnectionPoolEntry, arguments: list[Any], options: dict[str, Any]
+) -> DBAPIConnection:
+    """Give every failure to connect (DNS, TCP, TLS, login) one exception type."""
+    try:
+        return dialect.connect(*arguments, **options, timeout=CONNECT_TIMEOUT_SECONDS)
+    except (OSError, dialect.loaded_dbapi.Error) as error:
+        raise DatabaseConnectionError(str(error) or type(error).__name__) from error
+
+
+def reject_closed_connection(connection: Any, _entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """Make the pool replace a connection that was closed while it was idle.
+
+    The event loop has already seen the close, so unlike `pool_pre_ping` this needs no round trip.
+    """
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -1,17 +1,25 @@
 """Settings, each read from the environment variable of the same name in upper case."""
 
+import sys
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, TypeVar
 
-from pydantic import Field, PositiveInt, SecretStr
+from pydantic import Field, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+# uvicorn restarts a child process that exits with any other status.
+STARTUP_FAILURE_EXIT_STATUS = 3
+
 SecretKey = Annotated[SecretStr, Field(min_length=32)]
+Port = Annotated[int, Field(ge=1, le=65535)]
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
-class DatabaseSettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
+
+class DatabaseSettings(EnvironmentSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://")
 
 
@@ -27,3 +35,16 @@ class Settings(DatabaseSettings):
     # The address that receives users' reports.
     grievance_email: str
     socket_frames_per_second: PositiveInt = 20
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with one line that names each invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        prefix = settings_class.model_config["env_prefix"]
+        messages = [
+            f"{prefix}{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()
+        ]
+        print(f"Invalid environment: {'; '.join(messages)}", file=sys.stderr)
+        sys.exit(STARTUP_FAILURE_EXIT_STATUS)

@@ -4,7 +4,9 @@ from typing import Literal, Protocol
 
 import aiosmtplib
 from pydantic import SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import SettingsConfigDict
+
+from aangan.settings import EnvironmentSettings, Port
 
 
 class MailSender(Protocol):
@@ -12,11 +14,11 @@ class MailSender(Protocol):
         """Send a plain-text mail. The outbox retries after any exception."""
 
 
-class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+class SmtpSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="SMTP_")
 
     host: str
-    port: int = 587
+    port: Port = 587
     security: Literal["starttls", "tls", "none"] = "starttls"
     username: str | None = None
     password: SecretStr = SecretStr("")

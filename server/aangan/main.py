@@ -18,6 +18,7 @@ providers = Providers(
     sms_sender=settings.sms_sender(),
     push_sender=settings.push_sender() if settings.push_sender else None,
     mail_sender=SmtpMailSender(load_settings(SmtpSettings)),
+    kyc_provider=settings.kyc_provider() if settings.kyc_provider else None,
 )
 
 app = create_app(settings, providers)

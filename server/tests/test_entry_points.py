@@ -1,6 +1,7 @@
 import runpy
 import subprocess
 import sys
+from unittest.mock import AsyncMock
 
 import pytest
 from uvicorn.config import STARTUP_FAILURE
@@ -65,3 +66,12 @@ def test_missing_secret_stops_command_with_one_line(production_environment, monk
 
     assert result.returncode == STARTUP_FAILURE
     assert result.stdout + result.stderr == "Invalid environment: JWT_SECRET: Field required\n"
+
+
+@pytest.mark.parametrize("name", ["sms_sender", "push_sender", "kyc_provider"])
+def test_provider_is_created_from_import_path(production_environment, monkeypatch, name):
+    monkeypatch.setenv(name.upper(), "unittest.mock:AsyncMock")
+
+    providers = load_production_app().state.context.providers
+
+    assert isinstance(getattr(providers, name), AsyncMock)

@@ -6,6 +6,7 @@ from typing import Annotated
 from pydantic import AfterValidator, DirectoryPath, Field, ImportString, PositiveInt, SecretStr
 
 from aangan.providers.kannel import create_kannel_sender
+from aangan.providers.kyc import KycProvider
 from aangan.providers.push import PushSender
 from aangan.providers.sms import SmsSender
 from aangan.settings import Port, SecretKey, Settings
@@ -38,6 +39,7 @@ class ProductionSettings(Settings):
     # Import paths (`package.module:factory`) of the provider implementations.
     sms_sender: ImportString[Callable[[], SmsSender]] = Field(default=create_kannel_sender)
     push_sender: ImportString[Callable[[], PushSender]] | None = None
+    kyc_provider: ImportString[Callable[[], KycProvider]] | None = None
 
     api_host: str = "127.0.0.1"
     port: Port = 8000

@@ -14,6 +14,15 @@ interface OtpInputProps {
   onChange: (code: string) => void;
 }
 
+/** A complete code that is pasted after `previousCode` replaces it. */
+function parseCode(text: string, previousCode: string): string {
+  return (
+    findDigitRun(text, OTP_LENGTH) ??
+    findDigitRun(text.slice(previousCode.length), OTP_LENGTH) ??
+    extractDigits(text).slice(0, OTP_LENGTH)
+  );
+}
+
 /**
  * OTPTextView draws the cells, but its own inputs reject a pasted or autofilled code and Indic
  * digits. One transparent input above the cells therefore receives the text.
@@ -43,12 +52,9 @@ export function OtpInput({ value, onChange }: OtpInputProps): ReactNode {
         aria-label={t('onboarding.codeLabel')}
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         keyboardType="number-pad"
         value={value}
-        onChangeText={(text) =>
-          onChange(findDigitRun(text, OTP_LENGTH) ?? extractDigits(text).slice(0, OTP_LENGTH))
-        }
+        onChangeText={(text) => onChange(parseCode(text, value))}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
@@ -67,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
     color: colors.foreground.default,
   },
+  // The opacity also hides the caret: `caretHidden` would disable Android's paste menu.
   // iOS sends no touches to a view with an opacity of 0.01 or less.
   input: { opacity: 0.02, color: 'transparent' },
 }));

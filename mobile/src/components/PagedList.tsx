@@ -34,9 +34,13 @@ export function PagedList<Data extends Page>({
     setIsRefreshing(false);
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
-      void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchNextPageError) return;
+    // Cancelling a running refetch would leave the loaded pages stale. This call waits for such a
+    // refetch instead and adds no items, so a second call then loads the page.
+    const { data, isFetchNextPageError } = await query.fetchNextPage({ cancelRefetch: false });
+    if (!isFetchNextPageError && data?.items.length === query.data?.items.length)
+      await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

@@ -6,6 +6,9 @@ import { createThemedStyles, SPACING } from '@/theme';
 
 import { Stack } from './ui/Layout';
 
+// The height that stays visible below the focused input, for its error or its first suggestion.
+const FOCUSED_INPUT_CLEARANCE = 88;
+
 /** Scrolling content and a fixed footer. The footer and the focused field clear the keyboard. */
 export function ScrollBody({
   footer,
@@ -17,7 +20,7 @@ export function ScrollBody({
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + SPACING.xxxl}
+        bottomOffset={footerHeight + FOCUSED_INPUT_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={styles.content}

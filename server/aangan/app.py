@@ -5,6 +5,7 @@ from typing import Any
 from fastapi import FastAPI
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
+from aangan.account.page_router import router as deletion_page_router
 from aangan.account.router import router as account_router
 from aangan.agreements.router import router as agreements_router
 from aangan.applications.router import router as applications_router
@@ -49,6 +50,7 @@ ROUTERS = (
     moderation_router,
     kyc_router,
     account_router,
+    deletion_page_router,
 )
 
 

@@ -16,6 +16,13 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
+async def get_client_ip_address(connection: HTTPConnection) -> str:
+    return connection.client.host if connection.client else ""
+
+
+ClientIpAddress = Annotated[str, Depends(get_client_ip_address)]
+
+
 async def get_session(context: Context) -> AsyncIterator[AsyncSession]:
     async with context.session_factory.begin() as session:
         yield session

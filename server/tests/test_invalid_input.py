@@ -92,7 +92,7 @@ async def test_every_operation_rejects_oversized_body(app, call_operation):
     for operation in list_json_operations(app):
         response = await call_operation(operation, content=content)
 
-        assert response.status_code == 413, operation.name
+        assert parse_error(response) == (413, "validation_failed"), operation.name
 
 
 async def test_oversized_body_without_content_length_is_rejected(anonymous_client):
@@ -102,7 +102,7 @@ async def test_oversized_body_without_content_length_is_rejected(anonymous_clien
 
     response = await anonymous_client.post("/auth/otp/request", content=generate_chunks())
 
-    assert response.status_code == 413
+    assert parse_error(response) == (413, "validation_failed")
 
 
 async def test_validation_error_reports_limited_number_of_fields(professional):

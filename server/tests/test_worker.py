@@ -4,9 +4,12 @@ from datetime import timedelta
 import pytest
 from celery.beat import Scheduler
 
-from aangan.models import OtpRequest
+from aangan.models import KycRejection, OtpRequest, Report
 from aangan.worker import create_worker
+from tests.support.chat import request_report
+from tests.support.clients import parse_success
 from tests.support.factories import create_application
+from tests.support.kyc import REJECTED_RESULT, VERIFIED_RESULT, complete_attempt, submit_attempt
 from tests.support.records import count_rows
 from tests.support.requests import (
     get_application_state,
@@ -63,3 +66,32 @@ async def test_schedule_deletes_stale_otp_records(scheduler, context, clock, hom
     await run_due_tasks(scheduler)
 
     assert await count_rows(context, OtpRequest) == 0
+
+
+async def test_schedule_polls_kyc_attempts(scheduler, providers, clock, professional):
+    await submit_attempt(providers, professional, VERIFIED_RESULT)
+    clock.shift(timedelta(seconds=5))
+
+    await run_due_tasks(scheduler)
+
+    assert await list_notification_kinds(professional) == ["kyc_result"]
+
+
+async def test_schedule_deletes_stale_kyc_rejections(
+    scheduler, context, providers, clock, professional
+):
+    await complete_attempt(providers, professional, REJECTED_RESULT)
+    clock.shift(timedelta(days=1))
+
+    await run_due_tasks(scheduler)
+
+    assert await count_rows(context, KycRejection) == 0
+
+
+async def test_schedule_deletes_expired_reports(scheduler, context, clock, homeowner, professional):
+    parse_success(await request_report(homeowner, professional))
+    clock.shift(timedelta(days=180))
+
+    await run_due_tasks(scheduler)
+
+    assert await count_rows(context, Report) == 0

@@ -32,7 +32,9 @@ def load_jwt_key(settings: Settings) -> jwt.Key:
 
 
 async def get_or_create_user(session: AsyncSession, phone_hash: str) -> User:
-    user = await session.scalar(select(User).where(User.phone_hash == phone_hash))
+    # FOR KEY SHARE waits for a deletion in progress, which detaches the account from phone_hash.
+    statement = select(User).where(User.phone_hash == phone_hash)
+    user = await session.scalar(statement.with_for_update(read=True, key_share=True))
     if user is None:
         user = User(phone_hash=phone_hash)
         session.add(user)

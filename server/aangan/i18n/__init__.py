@@ -7,6 +7,7 @@ from pathlib import Path
 from aangan.models import Language
 
 LOCALE_DIRECTORY = Path(__file__).parent / "locales"
+RIGHT_TO_LEFT_LANGUAGES = (Language.KASHMIRI, Language.URDU)
 
 
 @cache
@@ -20,3 +21,12 @@ def load_catalog(language: Language) -> dict[str, str]:
 
 def translate_text(language: Language, key: str, **parameters: object) -> str:
     return load_catalog(language)[key].format(**parameters)
+
+
+@cache
+def list_translated_languages() -> list[Language]:
+    return sorted(Language(path.stem) for path in LOCALE_DIRECTORY.glob("*.json"))
+
+
+def get_text_direction(language: Language) -> str:
+    return "rtl" if language in RIGHT_TO_LEFT_LANGUAGES else "ltr"

@@ -24,6 +24,7 @@ from aangan.models import (
 from aangan.notifications.service import send_notification
 from aangan.professionals.queries import get_visible_professional
 from aangan.professionals.service import measure_reachable_distance_km
+from aangan.users.queries import lock_user_against_deletion
 
 JOB_LIFETIME = timedelta(days=30)
 
@@ -95,6 +96,7 @@ async def invite_professional(
     """Invite a professional to apply. Only the first invitation notifies them."""
     job = await lock_owned_job(session, owner, job_id)
     check_job_status(job, JobStatus.OPEN)
+    await lock_user_against_deletion(session, professional_id)
     profile, _ = await get_visible_professional(session, owner, professional_id)
     if await session.get(JobInvitation, (job.id, professional_id)):
         return

@@ -13,7 +13,7 @@ from aangan.moderation.schemas import JobSnapshot, ReportEvidence, ReportRequest
 from aangan.rate_limit import RateLimit, check_rate_limit
 from aangan.schemas.fields import PartyResponse
 from aangan.settings import Settings
-from aangan.users.queries import get_other_user
+from aangan.users.queries import get_other_user, lock_user_against_deletion
 
 REPORT_LIMIT = RateLimit(20, timedelta(days=1), ErrorCode.RATE_LIMITED)
 
@@ -27,6 +27,7 @@ async def create_report(
         if report.reporter_id != reporter.id:
             raise ConflictError(ErrorCode.ID_CONFLICT, f"id {request.id} is already in use")
         return report
+    await lock_user_against_deletion(session, request.target_user_id)
     target = await get_other_user(session, reporter, request.target_user_id)
     await check_rate_limit(session, REPORT_LIMIT, Report, Report.reporter_id == reporter.id)
 

@@ -7,8 +7,8 @@
   --muted-text: #5f6673;
   --primary-fill: #2463eb;
   --primary-text: #2463eb;
-  --danger-fill: #c52020;
-  --danger-text: #c52020;
+  --danger-fill: #c62828;
+  --danger-text: #c62828;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -19,8 +19,8 @@
     --text: #eef2f5;
     --muted-text: #9aa0a8;
     --primary-fill: #2d69eb;
-    --primary-text: #7aa5f8;
-    --danger-text: #f58a8a;
+    --primary-text: #7aa2f7;
+    --danger-text: #f87171;
   }
 }
 
@@ -50,6 +50,11 @@ header {
   font-weight: 700;
 }
 
+header svg {
+  width: 32px;
+  height: 32px;
+}
+
 main,
 form,
 footer {
@@ -66,11 +71,9 @@ h1 {
   font-size: 1.375rem;
 }
 
-small,
 footer {
   color: var(--muted-text);
   font-size: 0.875rem;
-  font-weight: 400;
 }
 
 a {

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.errors import ErrorCode, InvalidInputError, NotFoundError
@@ -15,3 +16,9 @@ async def get_other_user(session: AsyncSession, caller: User, user_id: UUID) -> 
     if user is None:
         raise NotFoundError("user", user_id)
     return user
+
+
+async def lock_user_against_deletion(session: AsyncSession, user_id: UUID) -> None:
+    """Wait for a deletion of another user that is in progress, and delay a later one."""
+    statement = select(User.id).filter_by(id=user_id)
+    await session.execute(statement.with_for_update(read=True, key_share=True))

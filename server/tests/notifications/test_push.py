@@ -1,14 +1,16 @@
 from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 
-from aangan.models import OutboxPush
+from aangan.models import NotificationKind, OutboxPush
+from aangan.notifications.push import PUSH_TOPICS
 from aangan.notifications.tasks import deliver_pushes
 from tests.support.clients import parse_success
 from tests.support.factories import create_application, sign_in
 from tests.support.records import count_rows
-from tests.support.requests import register_device_token, update_user
+from tests.support.requests import list_notification_kinds, register_device_token, update_user
 
 
 @pytest.fixture
@@ -102,3 +104,44 @@ async def test_outbox_is_emptied_without_push_sender(context, providers, applica
     await deliver_pushes(replace(context, providers=replace(providers, push_sender=None)))
 
     assert await count_rows(context, OutboxPush) == 0
+
+
+async def test_push_is_delivered_after_failed_registration(
+    context, providers, clock, homeowner, professional, job
+):
+    sender = providers.push_sender
+    with patch.object(sender, "register_token", side_effect=ConnectionError):
+        await register_device_token(homeowner, "second-token")
+    await create_application(professional, job)
+    with patch.object(sender, "send_push", side_effect=LookupError("token is not registered")):
+        await deliver_pushes(context)
+    clock.shift(timedelta(minutes=1))
+
+    assert await deliver_and_list_tokens(context) == ["second-token"]
+    assert "second-token" in sender.registered_tokens
+
+
+@pytest.mark.parametrize(
+    ("disabled_topics", "expected_tokens"),
+    [(["applications"], []), (["messages", "agreements", "jobs"], ["first-token"])],
+)
+async def test_toggle_stops_only_pushes_of_its_topic(
+    context, homeowner, professional, job, disabled_topics, expected_tokens
+):
+    await update_user(homeowner, disabledPushTopics=disabled_topics)
+
+    await create_application(professional, job)
+
+    assert await deliver_and_list_tokens(context) == expected_tokens
+
+
+async def test_disabled_topic_still_appears_in_list(homeowner, professional, job):
+    await update_user(homeowner, disabledPushTopics=["applications"])
+
+    await create_application(professional, job)
+
+    assert await list_notification_kinds(homeowner) == ["application"]
+
+
+def test_push_topics_cover_every_notification_kind():
+    assert PUSH_TOPICS.keys() == set(NotificationKind)

@@ -29,6 +29,10 @@ async def update_user(client, **fields):
     return parse_success(await client.patch("/me", json=fields))
 
 
+async def delete_account(client):
+    parse_success(await client.delete("/me"))
+
+
 async def update_radius(professional, radius_km):
     path = "/me/professional-profile"
     body = await professional.get_json(path) | {"radiusKm": radius_km}

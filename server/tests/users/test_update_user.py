@@ -44,3 +44,19 @@ async def test_location_change_moves_professional_in_search(homeowner, professio
 
     [result] = await homeowner.list_items("/professionals")
     assert result["distanceKm"] == pytest.approx(4, abs=0.22)
+
+
+async def test_omitted_push_topics_keep_their_value(homeowner):
+    await update_user(homeowner, disabledPushTopics=["jobs", "jobs"])
+
+    assert (await update_user(homeowner, language="hi"))["disabledPushTopics"] == ["jobs"]
+
+
+async def test_empty_list_enables_every_push_topic(homeowner):
+    await update_user(homeowner, disabledPushTopics=["jobs"])
+
+    assert (await update_user(homeowner, disabledPushTopics=[]))["disabledPushTopics"] == []
+
+
+async def test_account_names_grievance_contact(settings, homeowner):
+    assert (await homeowner.get_json("/me"))["grievanceEmail"] == settings.grievance_email

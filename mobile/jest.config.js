@@ -17,7 +17,11 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch,
-    setupFiles: ['<rootDir>/tests/setup/fetch-module.ts', '<rootDir>/tests/setup/native-mocks.ts'],
+    setupFiles: [
+      '<rootDir>/tests/setup/fetch-module.ts',
+      '<rootDir>/tests/setup/native-mocks.ts',
+      '<rootDir>/tests/setup/web-socket.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/tests/setup/lifecycle.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',

@@ -12,6 +12,7 @@ import { QueryProvider } from '@/providers/QueryProvider';
 import { ServicesContext } from '@/providers/services-context';
 import { ThemeProvider } from '@/providers/ThemeProvider';
 import type { Services } from '@/services/types';
+import { useChatStore } from '@/stores/chat';
 import { useOnboardingStore } from '@/stores/onboarding';
 import { usePreferencesStore } from '@/stores/preferences';
 
@@ -27,6 +28,7 @@ async function loadStartupState(services: Services): Promise<StartupState> {
     services.tokenStorage.readToken().catch(() => null),
     usePreferencesStore.persist.rehydrate(),
     useOnboardingStore.persist.rehydrate(),
+    useChatStore.persist.rehydrate(),
   ]);
   await initializeI18n(usePreferencesStore.getState().language);
   return { token };

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/types';
 
+import { createBrowserChatServices } from './browser-chat';
 import { createBrowserMapServices } from './browser-map';
 import { createFakeConnectivity } from './connectivity';
 import { createFakeServices } from './services';
@@ -12,6 +13,7 @@ export function createBrowserServices(defaultApiUrl: string): Services {
   const apiUrl = sessionStorage.getItem('apiUrl') ?? defaultApiUrl;
   return {
     ...createFakeServices(apiUrl, sessionStorage.getItem('token')),
+    ...createBrowserChatServices(),
     connectivity,
     map: createBrowserMapServices(),
   };

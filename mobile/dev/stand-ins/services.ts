@@ -1,9 +1,16 @@
+import { Fragment } from 'react';
+
 import type { Services } from '@/services/types';
 
+import { createFakeAudioService } from './audio';
+import { BlankVideoPlayer } from './BlankVideoPlayer';
 import { createFakeConnectivity } from './connectivity';
+import { createFakeFileService } from './files';
 import { createFakeLocationService } from './location';
 import { createFakeMapServices } from './map';
+import { createFakeMediaPicker } from './media-picker';
 import { createFakePushService } from './push';
+import { MemorySocketServer } from './socket-server';
 import { TextDatePicker } from './TextDatePicker';
 import { createMemoryTokenStorage } from './token-storage';
 
@@ -11,11 +18,17 @@ import { createMemoryTokenStorage } from './token-storage';
 export function createFakeServices(apiUrl: string, token: string | null = null): Services {
   return {
     apiUrl,
+    audio: createFakeAudioService(),
     connectivity: createFakeConnectivity(),
+    files: createFakeFileService(),
     location: createFakeLocationService(),
     map: createFakeMapServices(),
+    mediaPicker: createFakeMediaPicker(),
+    openSocket: new MemorySocketServer().openSocket,
     push: createFakePushService(),
     tokenStorage: createMemoryTokenStorage(token),
     DatePicker: TextDatePicker,
+    VideoPlayer: BlankVideoPlayer,
+    ZoomView: Fragment,
   };
 }

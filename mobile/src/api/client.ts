@@ -13,10 +13,14 @@ interface ApiClientOptions {
   onUnauthorized?: () => void;
 }
 
+export function createAuthHeaders(token: string | null): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
 export function createApiClient({ baseUrl, token, onUnauthorized }: ApiClientOptions): ApiClient {
   return createClient<paths>({
     baseUrl,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: createAuthHeaders(token),
     async fetch(request) {
       const response = await fetch(request, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
       if (response.status === 401) onUnauthorized?.();
@@ -25,11 +29,11 @@ export function createApiClient({ baseUrl, token, onUnauthorized }: ApiClientOpt
   });
 }
 
-interface ApiResult<Data> {
+export interface ApiResult<Data> {
   data?: Data;
   /** A string if a proxy, and not the API, answered. */
   error?: ErrorResponse | string;
-  response: Response;
+  response: Pick<Response, 'ok' | 'status'>;
 }
 
 /** Returns the body of a successful response, and otherwise throws an `ApiError`. */

@@ -7,6 +7,9 @@ import { AgreementEditorScreen } from '@/screens/agreements/AgreementEditorScree
 import { AgreementScreen } from '@/screens/agreements/AgreementScreen';
 import { AgreementsScreen } from '@/screens/agreements/AgreementsScreen';
 import { ApplicantsScreen } from '@/screens/applications/ApplicantsScreen';
+import { AttachmentPreviewScreen } from '@/screens/chats/AttachmentPreviewScreen';
+import { ChatScreen } from '@/screens/chats/ChatScreen';
+import { MediaViewerScreen } from '@/screens/chats/MediaViewerScreen';
 import { JobDetailScreen } from '@/screens/job-detail/JobDetailScreen';
 import {
   EditJobScreen,
@@ -36,6 +39,9 @@ export function MainNavigator({ role }: { role: Role }): ReactNode {
       <StackScreen name="ProfessionalProfile" component={ProfessionalProfileScreen} />
       <StackScreen name="Agreements" component={AgreementsScreen} />
       <StackScreen name="Agreement" component={AgreementScreen} />
+      <StackScreen name="Chat" component={ChatScreen} />
+      <StackScreen name="AttachmentPreview" component={AttachmentPreviewScreen} />
+      <StackScreen name="MediaViewer" component={MediaViewerScreen} />
       {role === 'homeowner' ? (
         <>
           <StackScreen name="PostJob" component={PostJobScreen} />

@@ -4,16 +4,18 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { QueryPlaceholder } from '@/components/QueryView';
 import { useUserQuery } from '@/hooks/use-user';
 import { useAuth } from '@/providers/AuthProvider';
+import { ChatProvider } from '@/providers/ChatProvider';
 import { createThemedStyles, SPACING } from '@/theme';
 
 import { MainNavigator } from './MainNavigator';
 import { OnboardingNavigator, SignInNavigator } from './OnboardingNavigators';
 
 export function RootNavigator(): ReactNode {
-  return useAuth().token ? <SignedInNavigator /> : <SignInNavigator />;
+  const { token } = useAuth();
+  return token ? <SignedInNavigator token={token} /> : <SignInNavigator />;
 }
 
-function SignedInNavigator(): ReactNode {
+function SignedInNavigator({ token }: { token: string }): ReactNode {
   const styles = useStyles();
   const userQuery = useUserQuery();
   if (!userQuery.data) {
@@ -24,7 +26,12 @@ function SignedInNavigator(): ReactNode {
     );
   }
   const { role } = userQuery.data;
-  return role ? <MainNavigator key={role} role={role} /> : <OnboardingNavigator />;
+  if (!role) return <OnboardingNavigator />;
+  return (
+    <ChatProvider token={token}>
+      <MainNavigator key={role} role={role} />
+    </ChatProvider>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useConversations, useConversationSync } from '@/hooks/use-conversations';
+import { usePickerRecovery } from '@/hooks/use-media-picker';
 import { useCurrentUser } from '@/hooks/use-user';
 import { MyApplicationsScreen } from '@/screens/applications/MyApplicationsScreen';
+import { ChatsScreen } from '@/screens/chats/ChatsScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { JobFeedScreen } from '@/screens/job-feed/JobFeedScreen';
 import { MyJobsScreen } from '@/screens/my-jobs/MyJobsScreen';
@@ -16,6 +19,9 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   const { role } = useCurrentUser();
+  const unreadCount = useConversations().data?.unreadCount;
+  useConversationSync();
+  usePickerRecovery();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -32,6 +38,7 @@ export function TabNavigator(): ReactNode {
           <Tab.Screen name="MyApplications" component={MyApplicationsScreen} />
         </>
       )}
+      <Tab.Screen name="Chats" component={ChatsScreen} options={{ tabBarBadge: unreadCount }} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -16,6 +16,7 @@ function createAction<Name extends keyof RootParamList>(
 /** Returns the navigation action that opens the record a notification is about. */
 export function createNotificationAction(kind: NotificationKind, refId: string): NavigateAction {
   if (kind === 'application') return createAction('Applicants', { jobId: refId });
+  if (kind === 'message') return createAction('Chat', { conversationId: refId });
   if (kind.startsWith('agreement_')) return createAction('Agreement', { agreementId: refId });
   return createAction('JobDetail', { jobId: refId });
 }

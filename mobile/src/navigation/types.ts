@@ -2,12 +2,14 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Category } from '@/api/schema';
+import type { Category, MediaResponse } from '@/api/schema';
+import type { LocalFile } from '@/lib/media';
 
 export type TabParamList = {
   Home: undefined;
   MyJobs: { group: 'open' | 'hired' | 'closed' } | undefined;
   MyApplications: undefined;
+  Chats: undefined;
   Settings: undefined;
 };
 
@@ -23,6 +25,9 @@ export type RootParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList>;
   Notifications: undefined;
+  Chat: { conversationId: string };
+  AttachmentPreview: { conversationId: string; files: LocalFile[] };
+  MediaViewer: { media: MediaResponse };
   PostJob: { category?: Category } | undefined;
   EditJob: { jobId: string };
   RepostJob: { jobId: string };

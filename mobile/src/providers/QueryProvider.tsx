@@ -4,6 +4,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { AppState } from 'react-native';
 
 import { isRetryableError } from '@/api/errors';
+import { MESSAGES_QUERY_KEY } from '@/chat/message-cache';
 import { createPersistOptions } from '@/stores/query-persister';
 
 import { useServices } from './services-context';
@@ -11,7 +12,7 @@ import { useServices } from './services-context';
 const MAX_RETRY_COUNT = 2;
 
 function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         // The persister limits the stored queries; garbage collection would delete offline data.
@@ -23,6 +24,9 @@ function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  // Structural sharing compares arrays by index, so a new message would replace all the others.
+  queryClient.setQueryDefaults(MESSAGES_QUERY_KEY, { structuralSharing: false });
+  return queryClient;
 }
 
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {

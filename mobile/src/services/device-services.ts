@@ -1,19 +1,31 @@
+import { audioService } from './audio';
 import { createConnectivityService } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { fileService } from './files';
 import { locationService } from './location';
 import { mapServices } from './map';
+import { mediaPicker } from './media-picker';
 import { pushService } from './push';
+import { openSocket } from './socket';
 import { secureTokenStorage } from './token-storage';
 import type { Services } from './types';
+import { VideoPlayer } from './VideoPlayer';
+import { ZoomView } from './ZoomView';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    audio: audioService,
     connectivity: createConnectivityService(apiUrl),
+    files: fileService,
     location: locationService,
     map: mapServices,
+    mediaPicker,
+    openSocket,
     push: pushService,
     tokenStorage: secureTokenStorage,
     DatePicker,
+    VideoPlayer,
+    ZoomView,
   };
 }

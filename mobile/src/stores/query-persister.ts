@@ -26,6 +26,7 @@ interface StoredRow {
 
 const KEY_PREFIX = `${ACCOUNT_KEY_PREFIX}query/`;
 const MAX_PAGE_COUNT = 3;
+const MAX_ARRAY_LENGTH = 100;
 // Lengths are UTF-16 code units, each of which takes up to three bytes in the database.
 const MAX_ROW_LENGTH = 500_000;
 const MAX_TOTAL_LENGTH = 1_200_000;
@@ -34,17 +35,20 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data;
 }
 
+/** Keeps the start of a long list: its first pages, or the newest messages of a chat. */
+function truncateData(data: unknown): unknown {
+  if (Array.isArray(data)) return data.slice(0, MAX_ARRAY_LENGTH);
+  if (!isInfiniteData(data)) return data;
+  return {
+    pages: data.pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+  };
+}
+
 function serializeQuery(query: DehydratedQuery, buster: string): string {
-  const { data } = query.state;
-  const storedData = isInfiniteData(data)
-    ? {
-        pages: data.pages.slice(0, MAX_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
-      }
-    : data;
   const state: DehydratedQuery['state'] = {
     ...query.state,
-    data: storedData,
+    data: truncateData(query.state.data),
     status: 'success',
     error: null,
     fetchFailureReason: null,

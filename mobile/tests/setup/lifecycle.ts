@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
 import { initializeI18n } from '@/i18n';
+import { useChatStore } from '@/stores/chat';
 import { useOnboardingStore } from '@/stores/onboarding';
 import { usePreferencesStore } from '@/stores/preferences';
 
@@ -21,6 +22,7 @@ beforeEach(async () => {
   moveToNewRegion();
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useOnboardingStore.setState(useOnboardingStore.getInitialState());
+  useChatStore.setState(useChatStore.getInitialState());
   await AsyncStorage.clear();
   await initializeI18n('en');
 });

@@ -5,9 +5,12 @@ export const network = {
   connectivity: createFakeConnectivity(),
   isOnline: true,
   droppedRequestPattern: undefined as RegExp | undefined,
+  sockets: new Set<{ terminate: () => void }>(),
 
+  /** Going offline also cuts every socket, without a closing handshake. */
   setOnline(isOnline: boolean) {
     this.isOnline = isOnline;
+    if (!isOnline) this.sockets.forEach((socket) => socket.terminate());
     this.connectivity.setOnline(isOnline);
   },
 

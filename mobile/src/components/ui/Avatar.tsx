@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AVATAR_COLORS, RADIUS } from '@/theme';
@@ -6,7 +6,8 @@ import { AVATAR_COLORS, RADIUS } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-interface AvatarProps {
+/** The children, such as a photo, are clipped to the circle. */
+interface AvatarProps extends PropsWithChildren {
   name: string | null;
   size?: number;
 }
@@ -22,7 +23,7 @@ function chooseColor(name: string): string | undefined {
   return AVATAR_COLORS[hash % AVATAR_COLORS.length];
 }
 
-export function Avatar({ name, size = 48 }: AvatarProps): ReactNode {
+export function Avatar({ name, size = 48, children }: AvatarProps): ReactNode {
   return (
     <View
       aria-hidden
@@ -43,10 +44,16 @@ export function Avatar({ name, size = 48 }: AvatarProps): ReactNode {
       ) : (
         <Icon name="user" size={size / 2} color="onFill" />
       )}
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -4,16 +4,19 @@ import type { ReactNode } from 'react';
 
 import { useColors, type ForegroundColor } from '@/theme';
 
-/** The icons for which Feather has no equivalent. */
+/** The icons for which Feather has no equivalent, or no solid form. */
 const MATERIAL_ICON_NAMES = [
   'baby-face-outline',
   'broom',
+  'check-all',
   'check-decagram',
   'chef-hat',
   'currency-inr',
   'hammer-wrench',
   'human-cane',
   'lightning-bolt-outline',
+  'pause',
+  'play',
   'steering',
   'water-pump',
 ] as const;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { createThemedStyles, MIN_TARGET_SIZE, RADIUS } from '@/theme';
+import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, type ForegroundColor } from '@/theme';
 
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
@@ -10,6 +10,7 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
+  color?: ForegroundColor;
   badgeCount?: number;
   isDisabled?: boolean;
 }
@@ -18,6 +19,7 @@ export function IconButton({
   icon,
   label,
   onPress,
+  color = 'default',
   badgeCount = 0,
   isDisabled,
 }: IconButtonProps): ReactNode {
@@ -31,11 +33,11 @@ export function IconButton({
       onPress={() => void onPress()}
       style={({ pressed }) => [
         styles.button,
-        pressed && styles.pressed,
+        pressed && (color === 'onFill' ? styles.pressedOnFill : styles.pressed),
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} size={22} color="default" />
+      <Icon name={icon} size={22} color={color} />
       <View style={styles.badge}>
         <CountBadge count={badgeCount} />
       </View>
@@ -52,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.field,
   },
   pressed: { backgroundColor: colors.pressed },
+  pressedOnFill: { backgroundColor: colors.primaryPressed },
   disabled: { opacity: 0.35 },
   badge: { position: 'absolute', top: 2, end: 2 },
 }));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ApplicationResponse } from '@/api/schema';
 import { ActionButton } from '@/components/ActionButton';
 import { AgreementButton } from '@/components/AgreementButton';
+import { MessageButton } from '@/components/MessageButton';
 import { ProfessionalCard } from '@/components/ProfessionalCard';
 import { ApplicationStatusPill, StatusPill } from '@/components/StatusPill';
 import { Button } from '@/components/ui/Button';
@@ -21,13 +22,12 @@ interface ApplicantProps {
 export function ApplicantCard({ application }: ApplicantProps): ReactNode {
   const { t } = useTranslation();
   const { professional, jobId, note, isRead, latestAgreement } = application;
-  const hasActions = isApplicationActive(application) || latestAgreement !== null;
   return (
     <ProfessionalCard
       professional={professional}
       jobId={jobId}
       isHighlighted={!isRead}
-      actions={hasActions && <ApplicantActions application={application} />}
+      actions={<ApplicantActions application={application} />}
     >
       {note !== '' && <Notice tone="muted" icon="message-circle" message={note} />}
       <Row canWrap>
@@ -73,6 +73,7 @@ function ApplicantActions({ application }: ApplicantProps): ReactNode {
           successMessage={t('applicants.rejected')}
         />
       )}
+      <MessageButton isCompact userId={application.professional.id} jobId={application.jobId} />
       <AgreementButton isCompact variant="outline" application={application} />
       {isActive && !hasOpenOffer(application) && (
         <Button

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import type { ApplicationResponse, JobResponse } from '@/api/schema';
 import { AgreementButton } from '@/components/AgreementButton';
 import { ErrorNotice } from '@/components/ErrorNotice';
+import { MessageButton } from '@/components/MessageButton';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
@@ -27,6 +28,15 @@ interface ApplicantFooterProps {
 }
 
 export function ApplicantFooter({ job, application }: ApplicantFooterProps): ReactNode {
+  return (
+    <>
+      <MainAction job={job} application={application} />
+      {job.applicationId !== null && <MessageButton userId={job.owner.id} jobId={job.id} />}
+    </>
+  );
+}
+
+function MainAction({ job, application }: ApplicantFooterProps): ReactNode {
   const { t } = useTranslation();
   if (application?.latestAgreement) return <AgreementButton application={application} />;
   if (job.status !== 'open') return <Notice tone="muted" message={t('errors.job_not_open')} />;

@@ -26,6 +26,7 @@ const APPEARANCES: Partial<Record<NotificationKind, Appearance>> = {
   agreement_declined: { icon: 'x-circle', tone: 'red' },
   agreement_withdrawn: { icon: 'file-minus', tone: 'muted' },
   job_invitation: { icon: 'mail', tone: 'blue' },
+  message: { icon: 'message-circle', tone: 'blue' },
   job_expiring: { icon: 'clock', tone: 'amber' },
 };
 

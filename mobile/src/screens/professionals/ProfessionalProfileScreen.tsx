@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MessageButton } from '@/components/MessageButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -27,7 +28,16 @@ export function ProfessionalProfileScreen({
     <Screen title={t('profile.title')}>
       <QueryView query={query}>
         {(professional) => (
-          <ScrollBody footer={isHomeowner && <InviteButton professional={professional} />}>
+          <ScrollBody
+            footer={
+              isHomeowner && (
+                <>
+                  <InviteButton professional={professional} />
+                  <MessageButton userId={professional.id} jobId={route.params.jobId} />
+                </>
+              )
+            }
+          >
             <Row gap="lg">
               <UserAvatar user={professional} size={80} />
               <Stack isFlexible gap="xs">

@@ -8,6 +8,7 @@ import type { ProfileResponse } from '@/api/schema';
 import { getCategoryOptions } from '@/components/category-icons';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { PayPeriodField, RupeesField } from '@/components/fields/PayFields';
+import { ProfilePhotoField } from '@/components/fields/ProfilePhotoField';
 import { ScheduleField } from '@/components/fields/ScheduleField';
 import { SkillsField } from '@/components/fields/SkillsField';
 import { QueryView } from '@/components/QueryView';
@@ -71,6 +72,7 @@ function ProfileForm({ profile }: { profile: ProfileResponse }): ReactNode {
         </>
       }
     >
+      <ProfilePhotoField />
       <FormField control={control} name="categories">
         {(input) => (
           <MultipleChoiceField

@@ -1,0 +1,104 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/ToastHost';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useSendMessage } from '@/hooks/use-messages';
+import { formatPlayTime } from '@/lib/media';
+import { useServices } from '@/providers/services-context';
+import { createThemedStyles, RADIUS, SPACING } from '@/theme';
+
+import { useVoiceRecording } from './use-voice-recording';
+import { VoiceNotePlayer } from '../messages/VoiceNotePlayer';
+
+// Android's recorder leaves an invalid file if it stops before it has received any sound.
+const MIN_DURATION_MS = 500;
+
+interface VoiceRecorderBarProps {
+  conversationId: string;
+  onClose: () => void;
+}
+
+/** Starts recording at once. The user can send directly, or stop and listen first. */
+export function VoiceRecorderBar({ conversationId, onClose }: VoiceRecorderBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { audio, files } = useServices();
+  const sendMessage = useSendMessage(conversationId);
+  const recorderRef = useRef(null);
+  const [isSending, setIsSending] = useState(false);
+  const { durationMs, file, stopRecording } = useVoiceRecording(recorderRef, () => {
+    showToast(t('voice.recordingError'), 'error');
+    onClose();
+  });
+  const isTooShort = durationMs < MIN_DURATION_MS;
+  useDiscardGuard(true);
+
+  async function discardRecording(): Promise<void> {
+    const recordedFile = await stopRecording();
+    onClose();
+    if (recordedFile) files.deleteFile(recordedFile.uri);
+  }
+
+  async function sendRecording(): Promise<void> {
+    setIsSending(true);
+    const recordedFile = await stopRecording();
+    if (recordedFile && (await sendMessage({ type: 'audio', file: recordedFile }))) onClose();
+    setIsSending(false);
+  }
+
+  return (
+    <>
+      <audio.Recorder ref={recorderRef} />
+      {file ? (
+        <VoiceNotePlayer source={file.uri} durationMs={file.durationMs ?? 0} color="secondary" />
+      ) : (
+        <Row justify="center" style={styles.status}>
+          <Icon name="mic" color="red" />
+          <Text variant="cardTitle" color="red" role="timer" style={styles.timer}>
+            {formatPlayTime(durationMs)}
+          </Text>
+          <Text color="red">{t('voice.recording')}</Text>
+        </Row>
+      )}
+      <Row justify="space-between">
+        <IconButton
+          icon="trash-2"
+          label={t('voice.discard')}
+          isDisabled={isSending}
+          onPress={discardRecording}
+        />
+        {!file && (
+          <IconButton
+            icon="stop-circle"
+            color="red"
+            label={t('voice.stop')}
+            isDisabled={isTooShort}
+            onPress={stopRecording}
+          />
+        )}
+        <RoundButton
+          icon="send"
+          label={t('chat.send')}
+          isPending={isTooShort || isSending}
+          onPress={sendRecording}
+        />
+      </Row>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  status: {
+    minHeight: 48,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.tint.red,
+  },
+  timer: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+}));

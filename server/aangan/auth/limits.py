@@ -36,7 +36,9 @@ async def check_request_limits(
     await check_failure_limits(session, phone_hash)
     await check_rate_limit(session, DAILY_REQUEST_LIMIT, OtpRequest, is_same_number)
     await check_rate_limit(session, address_limit, OtpRequest, is_same_address)
-    await check_rate_limit(session, RESEND_LIMIT, OtpRequest, is_same_number)
+    # After a sign-in no code is valid, so a user who signs out can request one at once.
+    is_unused = OtpRequest.code_hash.is_not(None)
+    await check_rate_limit(session, RESEND_LIMIT, OtpRequest, is_same_number & is_unused)
 
 
 async def record_failure(session: AsyncSession, phone_hash: str) -> int:

@@ -9,7 +9,7 @@ from aangan.models import OtpFailure, OtpRequest
 from aangan.providers.sms import SmsDeliveryError
 from tests.support.clients import ApiClient, parse_error, parse_success
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import generate_phone_number, request_code
+from tests.support.factories import generate_phone_number, request_code, sign_in
 from tests.support.otp import PHONE_NUMBER, post_incorrect_codes, post_otp_request
 from tests.support.records import count_rows
 
@@ -138,3 +138,9 @@ async def test_otp_records_are_deleted_after_one_day(
 
     assert await count_rows(context, OtpRequest) == expected_row_count
     assert await count_rows(context, OtpFailure) == expected_row_count
+
+
+async def test_request_otp_needs_no_wait_after_sign_in(app):
+    first_client = await sign_in(app)
+
+    assert (await sign_in(app, first_client.phone_number)).user_id == first_client.user_id

@@ -47,13 +47,13 @@ export function App({ services }: { services: Services }): ReactNode {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider>
-            <ConfirmProvider>
-              <AuthProvider initialToken={startupState.token}>
+            <AuthProvider initialToken={startupState.token}>
+              <ConfirmProvider>
                 <QueryProvider>
                   <RootNavigator />
                 </QueryProvider>
-              </AuthProvider>
-            </ConfirmProvider>
+              </ConfirmProvider>
+            </AuthProvider>
             <ToastHost />
           </ThemeProvider>
         </KeyboardProvider>

@@ -3,6 +3,7 @@ import type { Services } from '@/services/types';
 import { createBrowserChatServices } from './browser-chat';
 import { createBrowserMapServices } from './browser-map';
 import { createFakeConnectivity } from './connectivity';
+import { BrowserConsentView } from './ConsentViews';
 import { createFakeServices } from './services';
 
 /** The screenshot script puts `apiUrl` and `token` in sessionStorage. */
@@ -16,5 +17,6 @@ export function createBrowserServices(defaultApiUrl: string): Services {
     ...createBrowserChatServices(),
     connectivity,
     map: createBrowserMapServices(),
+    ConsentView: BrowserConsentView,
   };
 }

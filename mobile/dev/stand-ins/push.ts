@@ -1,16 +1,37 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { PushService } from '@/services/push';
+import type { PushPermission, PushService } from '@/services/push';
 
-/** Like a phone, it has no token until the app has asked for the permission. */
-export function createFakePushService(token = randomUUID()): PushService {
-  let isGranted = false;
+export interface FakePushService extends PushService {
+  /** Before the app starts, this is the tap that launches it. */
+  tapPush: (data: unknown) => void;
+}
+
+/** Like a phone, it has no token until the app has asked and the user has given `answer`. */
+export function createFakePushService(
+  token = randomUUID(),
+  answer: PushPermission = 'granted',
+): FakePushService {
+  let permission: PushPermission = 'undetermined';
+  let tapListener: ((data: unknown) => void) | undefined;
+  const unreportedTaps: unknown[] = [];
   return {
+    getPermission: async () => permission,
     async requestPermission() {
-      isGranted = true;
+      permission = answer;
     },
-    async getDeviceToken() {
-      return isGranted ? { token, platform: 'android' } : null;
+    getDeviceToken: async () => (permission === 'granted' ? { token, platform: 'android' } : null),
+    subscribeToTaps(listener) {
+      tapListener = listener;
+      for (const data of unreportedTaps.splice(0)) listener(data);
+      return () => {
+        tapListener = undefined;
+      };
+    },
+    dismissPushes: () => Promise.resolve(),
+    tapPush(data) {
+      if (tapListener) tapListener(data);
+      else unreportedTaps.push(data);
     },
   };
 }

@@ -5,6 +5,8 @@ import type { Services } from '@/services/types';
 import { createFakeAudioService } from './audio';
 import { BlankVideoPlayer } from './BlankVideoPlayer';
 import { createFakeConnectivity } from './connectivity';
+import { FakeConsentView } from './ConsentViews';
+import { createFakeDocumentExport } from './document-export';
 import { createFakeFileService } from './files';
 import { createFakeLocationService } from './location';
 import { createFakeMapServices } from './map';
@@ -20,6 +22,7 @@ export function createFakeServices(apiUrl: string, token: string | null = null):
     apiUrl,
     audio: createFakeAudioService(),
     connectivity: createFakeConnectivity(),
+    documentExport: createFakeDocumentExport(),
     files: createFakeFileService(),
     location: createFakeLocationService(),
     map: createFakeMapServices(),
@@ -27,6 +30,7 @@ export function createFakeServices(apiUrl: string, token: string | null = null):
     openSocket: new MemorySocketServer().openSocket,
     push: createFakePushService(),
     tokenStorage: createMemoryTokenStorage(token),
+    ConsentView: FakeConsentView,
     DatePicker: TextDatePicker,
     VideoPlayer: BlankVideoPlayer,
     ZoomView: Fragment,

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { t, type TFunction } from 'i18next';
 
 import type { AgreementResponse, AgreementStatus, AgreementTerms } from '@/api/schema';
 
@@ -18,19 +18,19 @@ export interface TermLine {
 }
 
 /** Returns the terms that apply, as text in reading order. `terms.<name>` is each one's label. */
-export function describeTerms(terms: AgreementTerms): TermLine[] {
+export function describeTerms(terms: AgreementTerms, translate: TFunction = t): TermLine[] {
   const lines: TermLine[] = [
-    { name: 'salary', text: formatPay(terms.salary, terms.payPeriod) },
-    { name: 'startDate', text: formatDate(terms.startDate) },
-    { name: 'workingDays', text: formatWeekdays(terms.workingDays) },
-    { name: 'dailyHours', text: t('duration.hours', { count: terms.dailyHours }) },
+    { name: 'salary', text: formatPay(terms.salary, terms.payPeriod, translate) },
+    { name: 'startDate', text: formatDate(terms.startDate, translate) },
+    { name: 'workingDays', text: formatWeekdays(terms.workingDays, translate) },
+    { name: 'dailyHours', text: translate('duration.hours', { count: terms.dailyHours }) },
   ];
   if (terms.payPeriod !== 'visit') {
     lines.push(
-      { name: 'weeklyOffs', text: formatWeekdays(terms.weeklyOffs) },
+      { name: 'weeklyOffs', text: formatWeekdays(terms.weeklyOffs, translate) },
       {
         name: 'paidHolidaysPerYear',
-        text: t('duration.days', { count: terms.paidHolidaysPerYear }),
+        text: translate('duration.days', { count: terms.paidHolidaysPerYear }),
       },
     );
   }

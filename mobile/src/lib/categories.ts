@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { t, type TFunction } from 'i18next';
 
 import type { Category, PayPeriod } from '@/api/schema';
 
@@ -39,9 +39,9 @@ export function filterSkillsByCategory(skills: string[], category: Category): st
 }
 
 /** Translates a skill code. Free text is returned unchanged. */
-export function formatSkill(skill: string): string {
+export function formatSkill(skill: string, translate: TFunction = t): string {
   const skillCode = findSkillCode(skill);
-  return skillCode ? t(`skills.${skillCode}`) : skill;
+  return skillCode ? translate(`skills.${skillCode}`) : skill;
 }
 
 export function formatCategories(categories: Category[]): string {

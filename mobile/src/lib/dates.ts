@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { t } from 'i18next';
+import { t, type TFunction } from 'i18next';
 
 // India has one time zone and no daylight saving time.
 const INDIA_UTC_OFFSET_MINUTES = 330;
@@ -45,27 +45,30 @@ export function convertToIsoDate(localDate: Date): string {
   return formatISO(localDate, { representation: 'date' });
 }
 
-export function formatDate(isoDate: string): string {
+export function formatDate(isoDate: string, translate: TFunction = t): string {
   const date = parseISO(isoDate);
-  const month = t(`months.${MONTH_KEYS[date.getMonth()]!}`);
-  return t('time.date', { day: date.getDate(), month, year: date.getFullYear() });
+  const month = translate(`months.${MONTH_KEYS[date.getMonth()]!}`);
+  return translate('time.date', { day: date.getDate(), month, year: date.getFullYear() });
 }
 
 /** Formats an hour from 0 to 24. Indian languages name the part of the day, not am or pm. */
-export function formatHour(hour: number): string {
+export function formatHour(hour: number, translate: TFunction = t): string {
   const minuteOfDay = Math.round(hour * 60) % (24 * 60);
   const wholeHour = Math.floor(minuteOfDay / 60);
   const time = `${wholeHour % 12 || 12}:${String(minuteOfDay % 60).padStart(2, '0')}`;
-  if (wholeHour < 4) return t('time.afterMidnight', { time });
-  if (wholeHour < 12) return t('time.morning', { time });
-  if (wholeHour < 16) return t('time.afternoon', { time });
-  if (wholeHour < 20) return t('time.evening', { time });
-  return t('time.night', { time });
+  if (wholeHour < 4) return translate('time.afterMidnight', { time });
+  if (wholeHour < 12) return translate('time.morning', { time });
+  if (wholeHour < 16) return translate('time.afternoon', { time });
+  if (wholeHour < 20) return translate('time.evening', { time });
+  return translate('time.night', { time });
 }
 
-export function formatTimestamp(timestamp: string): string {
+export function formatTimestamp(timestamp: string, translate: TFunction = t): string {
   const { isoDate, hour } = convertToIndiaTime(parseISO(timestamp));
-  return t('time.dateAndTime', { date: formatDate(isoDate), time: formatHour(hour) });
+  return translate('time.dateAndTime', {
+    date: formatDate(isoDate, translate),
+    time: formatHour(hour, translate),
+  });
 }
 
 export function formatTimestampDate(timestamp: string): string {

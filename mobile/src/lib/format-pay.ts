@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { t, type TFunction } from 'i18next';
 
 import type { JobSummary, PayPeriod } from '@/api/schema';
 
@@ -7,8 +7,8 @@ export function formatRupees(amount: number): string {
   return `₹${String(amount).replace(/\B(?=(\d{2})*\d{3}$)/g, ',')}`;
 }
 
-export function formatPay(amount: number, payPeriod: PayPeriod): string {
-  return t(`pay.${payPeriod}`, { amount: formatRupees(amount) });
+export function formatPay(amount: number, payPeriod: PayPeriod, translate: TFunction = t): string {
+  return translate(`pay.${payPeriod}`, { amount: formatRupees(amount) });
 }
 
 export function formatBudget({ budgetMin, budgetMax, payPeriod }: JobSummary): string {

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { t, type TFunction } from 'i18next';
 
 import type { Schedule, Shift } from '@/api/schema';
 
@@ -14,28 +14,34 @@ export const HALF_HOURS = Array.from({ length: 48 }, (_, index) => index / 2);
 
 const WEEKDAY_KEYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
-export function formatWeekday(isoWeekday: number): string {
-  return t(`weekdays.${WEEKDAY_KEYS[isoWeekday - 1]!}`);
+export function formatWeekday(isoWeekday: number, translate: TFunction = t): string {
+  return translate(`weekdays.${WEEKDAY_KEYS[isoWeekday - 1]!}`);
 }
 
-export function formatWeekdays(days: number[]): string {
-  if (days.length === 0) return t('common.none');
-  if (days.length === ISO_WEEKDAYS.length) return t('schedule.everyDay');
+export function formatWeekdays(days: number[], translate: TFunction = t): string {
+  if (days.length === 0) return translate('common.none');
+  if (days.length === ISO_WEEKDAYS.length) return translate('schedule.everyDay');
   const [firstDay, lastDay] = [Math.min(...days), Math.max(...days)];
   const isConsecutive = lastDay - firstDay + 1 === days.length;
   if (isConsecutive && days.length > 2) {
-    return t('schedule.range', { start: formatWeekday(firstDay), end: formatWeekday(lastDay) });
+    return translate('schedule.range', {
+      start: formatWeekday(firstDay, translate),
+      end: formatWeekday(lastDay, translate),
+    });
   }
-  return days.map(formatWeekday).join(t('common.listSeparator'));
+  return days.map((day) => formatWeekday(day, translate)).join(translate('common.listSeparator'));
 }
 
-export function formatShift({ startHour, endHour }: Shift): string {
-  if (startHour === 0 && endHour === 24) return t('schedule.presets.liveIn');
-  return t('schedule.range', { start: formatHour(startHour), end: formatHour(endHour) });
+export function formatShift({ startHour, endHour }: Shift, translate: TFunction = t): string {
+  if (startHour === 0 && endHour === 24) return translate('schedule.presets.liveIn');
+  return translate('schedule.range', {
+    start: formatHour(startHour, translate),
+    end: formatHour(endHour, translate),
+  });
 }
 
-export function formatShifts(shifts: Shift[]): string {
-  return shifts.map(formatShift).join('\n');
+export function formatShifts(shifts: Shift[], translate: TFunction = t): string {
+  return shifts.map((shift) => formatShift(shift, translate)).join('\n');
 }
 
 function includesHour({ startHour, endHour }: Shift, hour: number): boolean {

@@ -16,11 +16,17 @@ import {
   PostJobScreen,
   RepostJobScreen,
 } from '@/screens/job-editor/JobEditorScreens';
+import { KycScreen } from '@/screens/kyc/KycScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import { ProfessionalProfileScreen } from '@/screens/professionals/ProfessionalProfileScreen';
 import { ProfessionalSearchScreen } from '@/screens/professionals/ProfessionalSearchScreen';
 import { ProfileEditorScreen } from '@/screens/profile-editor/ProfileEditorScreen';
+import { AccountDetailsScreen } from '@/screens/settings/AccountDetailsScreen';
+import { BlockedUsersScreen } from '@/screens/settings/BlockedUsersScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { PrivacyNoticeScreen } from '@/screens/settings/PrivacyNoticeScreen';
+import { PushSettingsScreen } from '@/screens/settings/PushSettingsScreen';
+import { SwitchRoleScreen } from '@/screens/settings/SwitchRoleScreen';
 
 import { LINKING } from './linking';
 import { RootStack, StackScreen } from './RootStack';
@@ -42,6 +48,12 @@ export function MainNavigator({ role }: { role: Role }): ReactNode {
       <StackScreen name="Chat" component={ChatScreen} />
       <StackScreen name="AttachmentPreview" component={AttachmentPreviewScreen} />
       <StackScreen name="MediaViewer" component={MediaViewerScreen} />
+      <StackScreen name="Kyc" component={KycScreen} />
+      <StackScreen name="AccountDetails" component={AccountDetailsScreen} />
+      <StackScreen name="PushSettings" component={PushSettingsScreen} />
+      <StackScreen name="BlockedUsers" component={BlockedUsersScreen} />
+      <StackScreen name="SwitchRole" component={SwitchRoleScreen} />
+      <StackScreen name="DeleteAccount" component={DeleteAccountScreen} />
       {role === 'homeowner' ? (
         <>
           <StackScreen name="PostJob" component={PostJobScreen} />

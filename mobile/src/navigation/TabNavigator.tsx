@@ -14,6 +14,7 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TabBar } from './TabBar';
 import { TopBar } from './TopBar';
 import type { TabParamList } from './types';
+import { usePushTaps } from './use-push-taps';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactNode {
   const unreadCount = useConversations().data?.unreadCount;
   useConversationSync();
   usePickerRecovery();
+  usePushTaps();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -36,6 +36,12 @@ export type RootParamList = {
   ProfessionalSearch: { category: Category; jobId?: string };
   ProfessionalProfile: { professionalId: string; jobId?: string };
   ProfileEditor: undefined;
+  Kyc: undefined;
+  AccountDetails: undefined;
+  PushSettings: undefined;
+  BlockedUsers: undefined;
+  SwitchRole: undefined;
+  DeleteAccount: undefined;
   Agreements: undefined;
   Agreement: { agreementId: string };
   AgreementEditor: { applicationId: string };

@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { ColorSchemeContext } from '@/theme';
@@ -18,6 +18,11 @@ export function DatePicker({
   onSelect,
   onDismiss,
 }: DatePickerProps): ReactNode {
+  // On Android, a changed callback reopens the dialog, which resets the selected day.
+  const [handlers] = useState({
+    onValueChange: (_: unknown, date: Date) => onSelect(date),
+    onDismiss,
+  });
   return (
     <DateTimePicker
       mode="date"
@@ -25,8 +30,7 @@ export function DatePicker({
       themeVariant={use(ColorSchemeContext)}
       value={value}
       minimumDate={minimumDate}
-      onValueChange={(_, date) => onSelect(date)}
-      onDismiss={onDismiss}
+      {...handlers}
     />
   );
 }

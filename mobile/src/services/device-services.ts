@@ -1,6 +1,8 @@
 import { audioService } from './audio';
 import { createConnectivityService } from './connectivity';
+import { ConsentView } from './ConsentView';
 import { DatePicker } from './DatePicker';
+import { documentExportService } from './document-export';
 import { fileService } from './files';
 import { locationService } from './location';
 import { mapServices } from './map';
@@ -17,6 +19,7 @@ export function createDeviceServices(apiUrl: string): Services {
     apiUrl,
     audio: audioService,
     connectivity: createConnectivityService(apiUrl),
+    documentExport: documentExportService,
     files: fileService,
     location: locationService,
     map: mapServices,
@@ -24,6 +27,7 @@ export function createDeviceServices(apiUrl: string): Services {
     openSocket,
     push: pushService,
     tokenStorage: secureTokenStorage,
+    ConsentView,
     DatePicker,
     VideoPlayer,
     ZoomView,

@@ -2,7 +2,9 @@ import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { AudioService } from './audio';
 import type { ConnectivityService } from './connectivity';
+import type { ConsentViewProps } from './ConsentView';
 import type { DatePickerProps } from './DatePicker';
+import type { DocumentExportService } from './document-export';
 import type { FileService } from './files';
 import type { LocationService } from './location';
 import type { MapServices } from './map';
@@ -17,6 +19,7 @@ export interface Services {
   apiUrl: string;
   audio: AudioService;
   connectivity: ConnectivityService;
+  documentExport: DocumentExportService;
   files: FileService;
   location: LocationService;
   map: MapServices;
@@ -24,6 +27,7 @@ export interface Services {
   openSocket: OpenSocket;
   push: PushService;
   tokenStorage: TokenStorage;
+  ConsentView: ComponentType<ConsentViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   ZoomView: ComponentType<PropsWithChildren>;

@@ -12,5 +12,7 @@ export async function clearAccountData(services: Services): Promise<void> {
     services.tokenStorage.deleteToken(),
     removeStorageKeys(ACCOUNT_KEY_PREFIX),
     services.files.clearFiles(),
+    services.documentExport.deleteExports(),
+    services.push.dismissPushes(),
   ]);
 }

@@ -3,14 +3,18 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { getDeviceLanguage, type AppLanguage } from '@/i18n/languages';
+import type { ColorScheme } from '@/theme';
+
+export type ThemeMode = ColorScheme | 'system';
 
 /** Settings of this phone. They outlive a sign-out. */
 interface Preferences {
   language: AppLanguage;
+  themeMode: ThemeMode;
 }
 
 export const usePreferencesStore = create<Preferences>()(
-  persist((): Preferences => ({ language: getDeviceLanguage() }), {
+  persist((): Preferences => ({ language: getDeviceLanguage(), themeMode: 'system' }), {
     name: 'preferences',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,

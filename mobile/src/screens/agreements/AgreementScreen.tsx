@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AgreementResponse } from '@/api/schema';
+import { ActionButton } from '@/components/ActionButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -12,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useAgreement } from '@/hooks/use-agreements';
+import { useShareAgreement } from '@/hooks/use-share-agreement';
 import { useCurrentUser } from '@/hooks/use-user';
 import { formatDeclineReason } from '@/lib/agreements';
 import { formatRupees } from '@/lib/format-pay';
@@ -33,6 +35,7 @@ export function AgreementScreen({ route }: ScreenProps<'Agreement'>): ReactNode 
           <ScrollBody key={agreement.id} footer={renderActions(agreement, user.id)}>
             <AgreementSummary agreement={agreement} />
             <AgreementPaper agreement={agreement} />
+            {agreement.status !== 'draft' && <ShareButton agreement={agreement} />}
             <AgreementLinks agreement={agreement} />
           </ScrollBody>
         )}
@@ -48,6 +51,19 @@ function renderActions(agreement: AgreementResponse, userId: string): ReactNode 
     ['draft', 'sent', 'declined'].includes(agreement.status) && (
       <HomeownerActions agreement={agreement} />
     )
+  );
+}
+
+function ShareButton({ agreement }: { agreement: AgreementResponse }): ReactNode {
+  const { t } = useTranslation();
+  const shareAgreement = useShareAgreement(agreement);
+  return (
+    <ActionButton
+      variant="outline"
+      icon="share-2"
+      label={t('agreement.share')}
+      mutation={shareAgreement}
+    />
   );
 }
 

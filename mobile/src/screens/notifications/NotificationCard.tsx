@@ -27,6 +27,7 @@ const APPEARANCES: Partial<Record<NotificationKind, Appearance>> = {
   agreement_withdrawn: { icon: 'file-minus', tone: 'muted' },
   job_invitation: { icon: 'mail', tone: 'blue' },
   message: { icon: 'message-circle', tone: 'blue' },
+  kyc_result: { icon: 'check-decagram', tone: 'blue' },
   job_expiring: { icon: 'clock', tone: 'amber' },
 };
 

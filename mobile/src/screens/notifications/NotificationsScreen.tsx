@@ -19,7 +19,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
 
   function openNotification({ id, kind, refId, read }: NotificationResponse): void {
     if (!read) markRead.mutate({ ids: [id] });
-    if (refId) navigation.dispatch(createNotificationAction(kind, refId));
+    navigation.dispatch(createNotificationAction(kind, refId));
   }
 
   return (

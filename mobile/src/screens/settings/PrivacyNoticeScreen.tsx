@@ -3,29 +3,28 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/Card';
+import { IconParagraph } from '@/components/ui/IconParagraph';
 
-const TOPICS = [
-  { name: 'stored', icon: 'database' },
-  { name: 'phone', icon: 'smartphone' },
-  { name: 'location', icon: 'map-pin' },
-  { name: 'visible', icon: 'eye' },
-  { name: 'money', icon: 'currency-inr' },
-] as const;
+import { GrievanceRow } from './GrievanceRow';
 
 export function PrivacyNoticeScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('privacy.title')}>
       <ScrollBody>
-        {TOPICS.map(({ name, icon }) => (
-          <Row key={name} gap="md" align="flex-start">
-            <IconTile icon={icon} />
-            <Text>{t(`privacy.${name}`)}</Text>
-          </Row>
-        ))}
+        <IconParagraph icon="database" text={t('privacy.stored')} />
+        <IconParagraph icon="smartphone" text={t('privacy.phone')} />
+        <IconParagraph icon="map-pin" text={t('privacy.location')} />
+        <IconParagraph icon="eye" text={t('privacy.visible')} />
+        <IconParagraph icon="check-decagram" text={t('kyc.storedData')} />
+        <IconParagraph icon="currency-inr" text={t('privacy.money')} />
+        <IconParagraph icon="download" text={t('privacy.rights')} />
+        <IconParagraph icon="file-text" text={t('privacy.keptByOthers')} />
+        <IconParagraph icon="shield" text={t('privacy.keptForSafety')} />
+        <Card>
+          <GrievanceRow />
+        </Card>
       </ScrollBody>
     </Screen>
   );

@@ -3,59 +3,96 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Card } from '@/components/ui/Card';
-import { PageHeading } from '@/components/ui/Headings';
-import { Row, Stack } from '@/components/ui/Layout';
+import { PageHeading, Section } from '@/components/ui/Headings';
+import { Stack } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { UserAvatar } from '@/components/UserAvatar';
+import { useExportAccount } from '@/hooks/use-account';
 import { useSignOut } from '@/hooks/use-auth-mutations';
 import { useCurrentUser } from '@/hooks/use-user';
 import type { TabScreenProps } from '@/navigation/types';
 
+import { GrievanceRow } from './GrievanceRow';
+import { IdentityCard } from './IdentityCard';
 import { LanguageRow } from './LanguageRow';
+import { ProfessionalRows } from './ProfessionalRows';
+import { ThemeRow } from './ThemeRow';
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
-  const user = useCurrentUser();
+  const isProfessional = useCurrentUser().role === 'professional';
+  const exportAccount = useExportAccount();
   const signOut = useSignOut();
   return (
     <ScrollBody>
       <PageHeading title={t('tabs.Settings')} />
+      <IdentityCard onPress={() => navigation.navigate('AccountDetails')} />
       <Card>
-        <Row gap="md">
-          <UserAvatar user={user} size={56} />
-          <Stack isFlexible>
-            <Text variant="cardTitle">{user.displayName}</Text>
-            <Text variant="caption" color="muted">
-              {user.areaLabel}
-            </Text>
-          </Stack>
-        </Row>
-      </Card>
-      <Card>
-        {user.role === 'professional' && (
-          <ListRow
-            icon="user"
-            title={t('profileEditor.title')}
-            onPress={() => navigation.navigate('ProfileEditor')}
-          />
-        )}
+        {isProfessional && <ProfessionalRows />}
         <ListRow
           icon="file-text"
           tone="purple"
           title={t('agreements.title')}
           onPress={() => navigation.navigate('Agreements')}
         />
-        <LanguageRow />
-        <ListRow
-          icon="shield"
-          tone="green"
-          title={t('privacy.title')}
-          onPress={() => navigation.navigate('PrivacyNotice')}
-        />
       </Card>
+      <Section title={t('settings.appSection')}>
+        <Card>
+          <LanguageRow />
+          <ThemeRow />
+          <ListRow
+            icon="bell"
+            tone="amber"
+            title={t('settings.phoneAlerts')}
+            onPress={() => navigation.navigate('PushSettings')}
+          />
+        </Card>
+      </Section>
+      <Section title={t('settings.privacySection')}>
+        <Card>
+          <ListRow
+            icon="slash"
+            tone="red"
+            title={t('blockedUsers.title')}
+            onPress={() => navigation.navigate('BlockedUsers')}
+          />
+          <ListRow
+            icon="shield"
+            tone="green"
+            title={t('privacy.title')}
+            onPress={() => navigation.navigate('PrivacyNotice')}
+          />
+          <GrievanceRow />
+        </Card>
+      </Section>
+      <Section title={t('settings.accountSection')}>
+        <Card>
+          <ListRow
+            icon="repeat"
+            title={
+              isProfessional ? t('roles.homeowner.switchTo') : t('roles.professional.switchTo')
+            }
+            onPress={() => navigation.navigate('SwitchRole')}
+          />
+          <ListRow
+            icon="download"
+            tone="green"
+            title={t('settings.downloadData')}
+            isPending={exportAccount.isPending}
+            onPress={exportAccount.mutate}
+          />
+          <ErrorNotice error={exportAccount.error} />
+          <ListRow
+            icon="trash-2"
+            tone="red"
+            title={t('deleteAccount.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </Card>
+      </Section>
       <ActionButton
         variant="outline"
         icon="log-out"

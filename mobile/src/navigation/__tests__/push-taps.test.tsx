@@ -1,0 +1,49 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createFakePushService } from '@dev/stand-ins/push';
+import { listItems } from '@tests/support/accounts';
+import { pressButton, renderApp } from '@tests/support/app';
+import { createAppliedJob, createOfferedJob } from '@tests/support/hiring';
+
+it('opens the offer when a tapped push launches the app', async () => {
+  const { professional } = await createOfferedJob();
+  const [{ id, kind, refId }] = await listItems(professional, '/notifications');
+  const push = createFakePushService();
+
+  push.tapPush({ id, kind, refId });
+  await renderApp(professional, { push });
+
+  expect(await screen.findByRole('button', { name: 'Accept and sign' })).toBeVisible();
+});
+
+it('opens the applicants when a push is tapped while the app runs', async () => {
+  const { homeowner, job } = await createAppliedJob();
+  const [{ id, kind, refId }] = await listItems(homeowner, '/notifications');
+  const { push } = await renderApp(homeowner);
+  await screen.findByText(job.title);
+
+  await act(() => push.tapPush({ id, kind, refId }));
+
+  expect(await screen.findByRole('button', { name: 'Make an offer' })).toBeVisible();
+});
+
+it('stays on Home when a push has no known data', async () => {
+  const { homeowner, job } = await createAppliedJob();
+  const push = createFakePushService();
+
+  push.tapPush({ campaign: 1 });
+  await renderApp(homeowner, { push });
+
+  expect(await screen.findByText(job.title)).toBeVisible();
+});
+
+it('fills the notification list when the permission is denied', async () => {
+  const { homeowner } = await createAppliedJob();
+  const push = createFakePushService(undefined, 'blocked');
+  await push.requestPermission();
+  await renderApp(homeowner, { push });
+
+  await pressButton('Notifications');
+
+  expect(await screen.findByText('Lakshmi Gowda applied for your job')).toBeVisible();
+});

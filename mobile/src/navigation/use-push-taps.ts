@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { z } from 'zod';
+
+import type { NotificationKind } from '@/api/schema';
+import { useMarkNotificationsRead } from '@/hooks/use-notifications';
+import { useServices } from '@/providers/services-context';
+
+import { createNotificationAction } from './notification-links';
+
+const pushDataSchema = z.object({
+  id: z.string(),
+  kind: z.string(),
+  refId: z.string().nullable().default(null),
+});
+
+/** Opens the screen that a tapped push is about, from a cold start too. */
+export function usePushTaps(): void {
+  const { push } = useServices();
+  const navigation = useNavigation();
+  const { mutate: markRead } = useMarkNotificationsRead();
+
+  useEffect(
+    () =>
+      push.subscribeToTaps((pushData) => {
+        const { data } = pushDataSchema.safeParse(pushData);
+        if (!data) return;
+        markRead({ ids: [data.id] });
+        navigation.dispatch(createNotificationAction(data.kind as NotificationKind, data.refId));
+      }),
+    [push, navigation, markRead],
+  );
+}

@@ -10,7 +10,8 @@ from typing import NamedTuple
 
 import uvicorn
 
-from dev.main import create_dev_app, create_server_config
+from aangan.server_config import create_server_config
+from dev.main import create_dev_app
 from dev.settings import SERVER_DIRECTORY, DevSettings
 
 HOST = "127.0.0.1"

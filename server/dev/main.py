@@ -3,16 +3,13 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from threading import Thread
-from typing import Any
 
-import uvicorn
 from celery.beat import Scheduler, Service
 from celery.contrib.testing.worker import start_worker
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from aangan.app import create_app
-from aangan.chat.socket_router import MAX_FRAME_BYTES
 from aangan.context import AppContext
 from aangan.providers import Providers
 from aangan.worker import create_worker
@@ -46,19 +43,6 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     )
     app.add_middleware(QueryTokenMiddleware)
     return app
-
-
-def create_server_config(app: FastAPI, **options: Any) -> uvicorn.Config:
-    """Configure uvicorn with the socket options that docs/chat.md gives for production."""
-    return uvicorn.Config(
-        app,
-        # The access log is off because the path of /dev/otp-codes holds a phone number.
-        access_log=False,
-        ws="websockets-sansio",
-        ws_max_size=MAX_FRAME_BYTES,
-        ws_per_message_deflate=False,
-        **options,
-    )
 
 
 @contextmanager

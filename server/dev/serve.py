@@ -10,8 +10,9 @@ from tempfile import TemporaryDirectory
 
 import uvicorn
 
+from aangan.server_config import create_server_config
 from dev.database import create_temporary_database, prepare_database
-from dev.main import create_dev_app, create_server_config, run_worker_threads
+from dev.main import create_dev_app, run_worker_threads
 from dev.seed import seed_database
 from dev.settings import DevSettings
 

@@ -85,6 +85,7 @@ async def test_verified_hire_stores_and_logs_no_phone_or_id_number(
     await deliver_pushes(context)
 
     log_records = caplog.get_records("setup") + caplog.records
+    assert log_records
     text = await dump_database(context) + repr([vars(record) for record in log_records])
     phone_numbers = [user.phone_number.removeprefix("+91") for user in [homeowner, professional]]
     assert [number for number in [ID_NUMBER, *phone_numbers] if number in text] == []

@@ -8,7 +8,7 @@ from contextlib import asynccontextmanager
 import uvicorn
 from websockets.asyncio.client import connect
 
-from dev.main import create_server_config
+from aangan.server_config import create_server_config
 from tests.support.chat import build_message
 
 # Bounds a test that fails; a passing test never waits for it.

@@ -19,6 +19,7 @@ interface PlaceFile {
   places: string;
 }
 
+const KM_PER_LATITUDE_DEGREE = 111.195;
 const MAX_SUGGESTION_COUNT = 5;
 const MIN_QUERY_LENGTH = 2;
 // "J.P. Nagar", "JP Nagar" and "jpnagar" are one name. The range holds the Latin diacritics.
@@ -76,13 +77,17 @@ export function searchPlaces(query: string): Place[] {
   return [];
 }
 
-export function findNearestPlace({ lat, lng }: Location): Place {
-  const lngScale = Math.cos((lat * Math.PI) / 180);
-  const measureDistance = ({ location }: Place): number =>
-    Math.hypot(location.lat - lat, (location.lng - lng) * lngScale);
-  return loadPlaces().reduce((nearest, place) =>
-    measureDistance(place) < measureDistance(nearest) ? place : nearest,
-  );
+/** An equirectangular approximation, which is accurate enough between neighbouring places. */
+export function measureDistanceKm(origin: Location, { lat, lng }: Location): number {
+  const lngScale = Math.cos((origin.lat * Math.PI) / 180);
+  return Math.hypot(lat - origin.lat, (lng - origin.lng) * lngScale) * KM_PER_LATITUDE_DEGREE;
+}
+
+export function findNearestPlace(location: Location): Place {
+  const places = loadPlaces();
+  const distances = places.map((place) => measureDistanceKm(location, place.location));
+  const minDistance = distances.reduce((min, distance) => Math.min(min, distance));
+  return places[distances.indexOf(minDistance)]!;
 }
 
 export function isInIndia({ lat, lng }: Location): boolean {

@@ -2,3 +2,13 @@ declare module '*.png' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.html' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.pmtiles' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,13 +1,26 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
 
 import type { JobResponse } from '@/api/schema';
+import { LocationMap } from '@/components/map/LocationMap';
+import { LocationMapModal } from '@/components/map/LocationMapModal';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { IconLine } from '@/components/ui/IconLine';
+import { createThemedStyles, RADIUS } from '@/theme';
 
 export function JobLocationCard({ job }: { job: JobResponse }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const [isMapVisible, setIsMapVisible] = useState(false);
+  const openMap = (): void => setIsMapVisible(true);
+  // The server sends `location` only to the owner and the hired professional.
+  const mapProps = {
+    location: job.location ?? job.approximateLocation,
+    isApproximate: job.location === null,
+  };
   return (
     <Card>
       <FactRow icon="map-pin" label={t('area.label')} text={job.areaLabel} />
@@ -23,6 +36,27 @@ export function JobLocationCard({ job }: { job: JobResponse }): ReactNode {
       ) : (
         <FactRow icon="home" tone="green" label={t('job.address')} text={job.addressLine} />
       )}
+      <Pressable accessible={false} onPress={openMap} style={styles.preview}>
+        <LocationMap {...mapProps} isPreview />
+      </Pressable>
+      <Button isCompact variant="outline" icon="map" label={t('map.open')} onPress={openMap} />
+      {isMapVisible && (
+        <LocationMapModal
+          {...mapProps}
+          title={job.areaLabel}
+          onClose={() => setIsMapVisible(false)}
+        />
+      )}
     </Card>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  preview: {
+    minHeight: 180,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.field,
+  },
+}));

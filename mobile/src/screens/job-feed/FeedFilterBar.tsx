@@ -6,6 +6,7 @@ import { getCategoryOptions } from '@/components/category-icons';
 import { Button } from '@/components/ui/Button';
 import type { ChipOption } from '@/components/ui/Chip';
 import { FilterChips } from '@/components/ui/FilterChips';
+import { Row } from '@/components/ui/Layout';
 import type { FeedFilters } from '@/hooks/use-jobs';
 import { useOwnProfile } from '@/hooks/use-professionals';
 import { LIMITS } from '@/lib/limits';
@@ -15,9 +16,16 @@ import { FeedFilterSheet } from './FeedFilterSheet';
 interface FeedFilterBarProps {
   filters: FeedFilters;
   onChange: (filters: FeedFilters) => void;
+  isMapVisible: boolean;
+  onToggleMap: () => void;
 }
 
-export function FeedFilterBar({ filters, onChange }: FeedFilterBarProps): ReactNode {
+export function FeedFilterBar({
+  filters,
+  onChange,
+  isMapVisible,
+  onToggleMap,
+}: FeedFilterBarProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { data: profile } = useOwnProfile();
@@ -40,15 +48,24 @@ export function FeedFilterBar({ filters, onChange }: FeedFilterBarProps): ReactN
         value={filters.category}
         onChange={(category) => onChange({ ...filters, category })}
       />
-      <Button
-        isCompact
-        variant={activeCount > 0 ? 'primary' : 'outline'}
-        icon="sliders"
-        label={
-          activeCount > 0 ? t('feed.activeFilters', { number: activeCount }) : t('feed.filters')
-        }
-        onPress={() => setIsSheetVisible(true)}
-      />
+      <Row canWrap align="stretch">
+        <Button
+          isCompact
+          variant={activeCount > 0 ? 'primary' : 'outline'}
+          icon="sliders"
+          label={
+            activeCount > 0 ? t('feed.activeFilters', { number: activeCount }) : t('feed.filters')
+          }
+          onPress={() => setIsSheetVisible(true)}
+        />
+        <Button
+          isCompact
+          variant="outline"
+          icon={isMapVisible ? 'list' : 'map'}
+          label={isMapVisible ? t('map.feed.showList') : t('map.feed.showMap')}
+          onPress={onToggleMap}
+        />
+      </Row>
       {isSheetVisible && (
         <FeedFilterSheet
           filters={filters}

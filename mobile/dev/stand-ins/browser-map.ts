@@ -1,1 +1,0 @@
-export { createFakeMapServices as createBrowserMapServices } from './map';

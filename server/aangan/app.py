@@ -28,7 +28,9 @@ from aangan.moderation.router import router as moderation_router
 from aangan.notifications.router import router as notifications_router
 from aangan.professionals.router import router as professionals_router
 from aangan.providers import Providers
+from aangan.references.router import router as references_router
 from aangan.settings import Settings
+from aangan.timetable.router import router as timetable_router
 from aangan.users.router import router as users_router
 
 MAX_JSON_BODY_BYTES = 128 * 1024
@@ -43,6 +45,8 @@ ROUTERS = (
     applications_router,
     agreements_router,
     hiring_router,
+    references_router,
+    timetable_router,
     notifications_router,
     chat_router,
     socket_router,

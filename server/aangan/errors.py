@@ -45,7 +45,12 @@ class ErrorCode(StrEnum):
 
     AGREEMENT_NOT_DRAFT = auto()
     AGREEMENT_NOT_SENT = auto()
+    AGREEMENT_NOT_IN_FORCE = auto()
+    AGREEMENT_ENDED = auto()
     START_DATE_IN_PAST = auto()
+    END_DATE_BEFORE_SIGNING = auto()
+    REFERENCE_NOT_ALLOWED = auto()
+    REFERENCE_ALREADY_WRITTEN = auto()
 
     CONVERSATION_DAILY_LIMIT = auto()
     USER_BLOCKED = auto()

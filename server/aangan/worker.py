@@ -7,11 +7,12 @@ from datetime import timedelta
 from celery import Celery
 from sqlalchemy import NullPool
 
+from aangan.agreements.tasks import end_overdue_agreements
 from aangan.auth.tasks import delete_stale_otp_records
 from aangan.context import AppContext
 from aangan.database import create_engine, create_session_factory
 from aangan.hiring.tasks import expire_jobs
-from aangan.jobs.tasks import send_expiry_reminders
+from aangan.jobs.tasks import send_expiry_reminders, send_job_alerts
 from aangan.kyc.tasks import delete_stale_kyc_rejections, poll_pending_kyc_attempts
 from aangan.media.tasks import delete_unused_media
 from aangan.moderation.tasks import delete_expired_reports
@@ -26,8 +27,10 @@ TASK_INTERVALS: dict[TaskFunction, timedelta] = {
     deliver_pushes: timedelta(seconds=2),
     deliver_mails: timedelta(seconds=2),
     poll_pending_kyc_attempts: timedelta(seconds=5),
+    send_job_alerts: timedelta(seconds=10),
     expire_jobs: timedelta(minutes=1),
     send_expiry_reminders: timedelta(minutes=10),
+    end_overdue_agreements: timedelta(hours=1),
     delete_stale_otp_records: timedelta(hours=1),
     delete_stale_kyc_rejections: timedelta(hours=1),
     delete_expired_reports: timedelta(hours=1),

@@ -28,6 +28,8 @@ HIRING_TAGS = {
     "jobs",
     "notifications",
     "professionals",
+    "references",
+    "timetable",
     "users",
 }
 
@@ -52,7 +54,9 @@ def build_body(operation, agreement):
             "applicationId": agreement["applicationId"],
             "terms": terms,
         },
+        "create_reference": {"tags": [], "wouldWorkAgain": True},
         "decline_agreement": {"reason": "pay_too_low"},
+        "end_agreement": {"endDate": terms["startDate"], "reason": "moving"},
         "invite_professional": {"professionalId": agreement["professional"]["id"]},
         "update_draft": {"terms": terms},
         "update_job": build_job_body(),

@@ -26,6 +26,7 @@ from aangan.models import (
     MessageType,
     Notification,
     ProfessionalProfile,
+    Reference,
     User,
 )
 
@@ -73,6 +74,7 @@ def build_erasure_statements(user_id: UUID) -> list[Delete | Update]:
         build_user_erasure(user_id),
         *build_agreement_erasures(user_id),
         *build_chat_erasures(user_id),
+        delete(Reference).filter_by(subject_id=user_id),
         delete(Notification).filter_by(user_id=user_id),
         delete(Application).filter_by(professional_id=user_id),
         delete(JobInvitation).filter_by(professional_id=user_id),

@@ -26,6 +26,7 @@ from aangan.models import (
     Message,
     Notification,
     ProfessionalProfile,
+    Reference,
     Report,
     User,
 )
@@ -51,13 +52,19 @@ def build_export_sections(user: User) -> dict[str, SectionStatement]:
             KycAttempt.status,
             KycAttempt.fail_reason,
         ).filter_by(user_id=user.id),
-        "jobs": select(Job.__table__).filter_by(owner_id=user.id),
+        "jobs": select_columns_except(Job, "week_minutes").filter_by(owner_id=user.id),
         "job_invitations": select(JobInvitation.job_id).filter_by(professional_id=user.id),
         # Both excluded columns describe the job's owner.
         "applications": select_columns_except(Application, "distance_km", "is_read").filter_by(
             professional_id=user.id
         ),
-        "agreements": select(Agreement.__table__).where(build_visibility_condition(user)),
+        "agreements": select_columns_except(Agreement, "week_minutes").where(
+            build_visibility_condition(user)
+        ),
+        "written_references": select(Reference.__table__).filter_by(author_id=user.id),
+        "received_references": select(Reference.__table__).where(
+            Reference.subject_id == user.id, Reference.visible_at <= get_current_time()
+        ),
         "conversations": select(
             Conversation.id, Conversation.created_at, ConversationMember.other_user_id
         )

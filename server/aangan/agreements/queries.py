@@ -9,6 +9,7 @@ from sqlalchemy.orm import joinedload
 from aangan.errors import ErrorCode, ForbiddenError, NotFoundError
 from aangan.jobs.queries import lock_job
 from aangan.models import Agreement, AgreementStatus, Role, User
+from aangan.models.agreements import LAST_SIGNED_STATUSES
 from aangan.pagination import Page, fetch_newest_page
 
 
@@ -40,16 +41,21 @@ async def get_visible_agreement(
     return agreement
 
 
-async def lock_agreement(
-    session: AsyncSession, user: User, agreement_id: UUID, required_party: Role
+async def lock_visible_agreement(
+    session: AsyncSession, user: User, agreement_id: UUID
 ) -> Agreement:
     """Lock the agreement's job, then load the agreement."""
     job_id = await session.scalar(select(Agreement.job_id).filter_by(id=agreement_id))
     if job_id is not None:
         await lock_job(session, job_id)
-    agreement = await get_visible_agreement(session, user, agreement_id)
-    party = Role.PROFESSIONAL if user.id == agreement.professional_id else Role.HOMEOWNER
-    if party != required_party:
+    return await get_visible_agreement(session, user, agreement_id)
+
+
+async def lock_agreement(
+    session: AsyncSession, user: User, agreement_id: UUID, required_party: Role
+) -> Agreement:
+    agreement = await lock_visible_agreement(session, user, agreement_id)
+    if agreement.get_party_role(user.id) != required_party:
         raise ForbiddenError(
             ErrorCode.WRONG_ROLE,
             f"The caller must be the {required_party} of agreement {agreement_id}",
@@ -65,6 +71,15 @@ async def find_sent_agreement(session: AsyncSession, application_id: UUID) -> Ag
     )
 
 
+async def find_signed_agreement(session: AsyncSession, hire_id: UUID) -> Agreement | None:
+    """Return the version of a hire that is in force, or was when the hire ended."""
+    return await session.scalar(
+        select(Agreement).where(
+            Agreement.hire_id == hire_id, Agreement.status.in_(LAST_SIGNED_STATUSES)
+        )
+    )
+
+
 async def list_agreements(
     session: AsyncSession,
     condition: ColumnElement[bool],
@@ -73,5 +88,5 @@ async def list_agreements(
 ) -> Page[Agreement]:
     statement = select_agreements(condition)
     if statuses:
-        statement = statement.where(Agreement.status.in_(statuses))
+        statement = statement.where(Agreement.effective_status.in_(statuses))
     return await fetch_newest_page(session, Agreement, statement, cursor)

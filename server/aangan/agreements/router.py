@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from aangan.agreements import queries, service
+from aangan.agreements import ending, queries, service
 from aangan.agreements.responses import build_agreement_response
 from aangan.agreements.schemas import (
     AgreementCreateRequest,
@@ -11,6 +11,7 @@ from aangan.agreements.schemas import (
     AgreementResponse,
     AgreementUpdateRequest,
     DeclineRequest,
+    EndRequest,
 )
 from aangan.auth.dependencies import CurrentUser
 from aangan.database import count_by_value
@@ -36,7 +37,7 @@ async def list_agreements(
     return AgreementPage(
         items=[build_agreement_response(agreement) for agreement in page.items],
         next_cursor=page.next_cursor,
-        status_counts=await count_by_value(session, Agreement.status, condition),
+        status_counts=await count_by_value(session, Agreement.effective_status, condition),
     )
 
 
@@ -80,3 +81,10 @@ async def decline_agreement(
     id: UUID, body: DeclineRequest, user: CurrentUser, session: Session
 ) -> AgreementResponse:
     return build_agreement_response(await service.decline_agreement(session, user, id, body))
+
+
+@router.post("/agreements/{id}/end")
+async def end_agreement(
+    id: UUID, body: EndRequest, user: CurrentUser, session: Session
+) -> AgreementResponse:
+    return build_agreement_response(await ending.end_agreement(session, user, id, body))

@@ -2,11 +2,19 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import Field, StrictBool, ValidationInfo, field_validator
 
-from aangan.models import AgreementStatus, Category, Language, PayPeriod
+from aangan.models import AgreementStatus, Category, EndReason, Language, PayPeriod
 from aangan.schemas.base import PageResponse, Schema
-from aangan.schemas.fields import NonEmptyWeekdays, PartyResponse, Rupees, Weekdays
+from aangan.schemas.fields import (
+    MAX_SHIFT_COUNT,
+    NonEmptyWeekdays,
+    PartyResponse,
+    Rupees,
+    Shift,
+    Skills,
+    Weekdays,
+)
 from aangan.schemas.text import MULTILINE, SINGLE_LINE
 
 
@@ -19,6 +27,15 @@ class AgreementTerms(Schema):
     paid_holidays_per_year: int = Field(ge=0, le=365, strict=True)
     start_date: date
     special_terms: Annotated[str, Field(max_length=2000), MULTILINE]
+    duties: Skills = Field(default_factory=list)
+    shifts: list[Shift] = Field(default_factory=list, max_length=MAX_SHIFT_COUNT)
+    pay_day: int | None = Field(default=None, ge=1, le=31, strict=True)
+    """The day of the month."""
+    trial_days: int = Field(default=0, ge=0, le=90, strict=True)
+    """0 means none, as it does for `noticeDays`."""
+    notice_days: int = Field(default=0, ge=0, le=90, strict=True)
+    has_meals: StrictBool = False
+    has_lodging: StrictBool = False
 
     @field_validator("weekly_offs")
     @classmethod
@@ -45,6 +62,12 @@ class DeclineRequest(Schema):
     note: Annotated[str, Field(max_length=300), MULTILINE] = ""
 
 
+class EndRequest(Schema):
+    end_date: date
+    """The last day of work."""
+    reason: EndReason
+
+
 class AgreementParty(PartyResponse):
     language: Language
 
@@ -64,10 +87,14 @@ class AgreementResponse(Schema):
     status: AgreementStatus
     version: int | None
     """Null for a draft."""
+    is_amendment: bool
     homeowner_signed_at: datetime | None
     professional_signed_at: datetime | None
     decline_reason: str | None
     decline_note: str | None
+    end_date: date | None
+    end_reason: EndReason | None
+    ended_by_id: UUID | None
     created_at: datetime
 
 

@@ -4,10 +4,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aangan.agreements.queries import find_sent_agreement, lock_agreement
+from aangan.agreements.queries import find_sent_agreement, find_signed_agreement, lock_agreement
 from aangan.agreements.schemas import AgreementCreateRequest, AgreementTerms, DeclineRequest
 from aangan.applications.queries import get_visible_application, lock_application
 from aangan.applications.service import check_application_active
+from aangan.blocks.queries import is_pair_blocked
 from aangan.clock import get_current_date_in_india, get_current_time
 from aangan.database import acquire_advisory_lock
 from aangan.errors import ConflictError, ErrorCode, InvalidInputError
@@ -16,6 +17,7 @@ from aangan.models import (
     Agreement,
     AgreementStatus,
     Application,
+    ApplicationStatus,
     Job,
     JobStatus,
     Notification,
@@ -23,6 +25,7 @@ from aangan.models import (
     Role,
     User,
 )
+from aangan.models.base import JsonObject
 from aangan.notifications.service import send_notification
 
 
@@ -50,32 +53,55 @@ def check_start_date(agreement: Agreement) -> None:
         )
 
 
-def check_offer_allowed(application: Application) -> None:
-    check_job_status(application.job, JobStatus.OPEN)
-    check_application_active(application)
+async def check_amendment_allowed(session: AsyncSession, agreement: Agreement) -> None:
+    if agreement.end_date is not None:
+        raise ConflictError(
+            ErrorCode.AGREEMENT_ENDED, f"agreement {agreement.id} has end_date {agreement.end_date}"
+        )
+    if await is_pair_blocked(session, agreement.homeowner_id, agreement.professional_id):
+        raise ConflictError(
+            ErrorCode.USER_BLOCKED, f"A block separates the parties of agreement {agreement.id}"
+        )
+
+
+async def check_offer_allowed(session: AsyncSession, application: Application) -> None:
+    if signed_agreement := await find_signed_agreement(session, application.id):
+        await check_amendment_allowed(session, signed_agreement)
+    else:
+        check_job_status(application.job, JobStatus.OPEN)
+        check_application_active(application)
+
+
+def build_schedule(agreement: Agreement, job: Job) -> JsonObject:
+    visit_days = [agreement.start_date.isoweekday()]
+    return {
+        "days": visit_days if agreement.is_single_visit else agreement.working_days,
+        "shifts": agreement.shifts or job.schedule["shifts"],
+    }
 
 
 async def get_offered_application(
     session: AsyncSession, user: User, agreement: Agreement
 ) -> Application:
-    """Return the agreement's application, provided that it can still lead to a hire."""
+    """Return the agreement's application, provided that it can still take a new version."""
     if agreement.application_id is None:
         raise ConflictError(
             ErrorCode.APPLICATION_NOT_ACTIVE, f"agreement {agreement.id} has no application"
         )
     application = await get_visible_application(session, user, agreement.application_id)
-    check_offer_allowed(application)
+    await check_offer_allowed(session, application)
     return application
 
 
 async def notify_other_party(
     session: AsyncSession, agreement: Agreement, actor_id: UUID, kind: NotificationKind
 ) -> None:
-    is_homeowner = actor_id == agreement.homeowner_id
-    recipient_id = agreement.professional_id if is_homeowner else agreement.homeowner_id
+    recipient = agreement.get_other_party(actor_id)
+    if recipient.deleted_at is not None:
+        return
     await send_notification(
         session,
-        Notification(user_id=recipient_id, kind=kind, actor_id=actor_id, agreement_id=agreement.id),
+        Notification(user_id=recipient.id, kind=kind, actor_id=actor_id, agreement_id=agreement.id),
     )
 
 
@@ -85,11 +111,13 @@ async def create_draft(session: AsyncSession, owner: User, request: AgreementCre
     await acquire_advisory_lock(session, f"agreement:{request.id}")
     agreement = await session.get(Agreement, request.id)
     if agreement is None:
-        check_offer_allowed(application)
+        await check_offer_allowed(session, application)
         session.add(
             Agreement(
                 id=request.id,
                 application_id=application.id,
+                hire_id=application.id,
+                is_amendment=application.status == ApplicationStatus.HIRED,
                 job_id=application.job_id,
                 homeowner_id=owner.id,
                 professional_id=application.professional_id,
@@ -126,7 +154,9 @@ async def send_agreement(session: AsyncSession, owner: User, agreement_id: UUID)
         return agreement
     check_agreement_draft(agreement)
     application = await get_offered_application(session, owner, agreement)
-    check_start_date(agreement)
+    signed_agreement = await find_signed_agreement(session, agreement.hire_id)
+    if signed_agreement is None or agreement.start_date != signed_agreement.start_date:
+        check_start_date(agreement)
 
     if previous_agreement := await find_sent_agreement(session, application.id):
         previous_agreement.status = AgreementStatus.SUPERSEDED
@@ -134,7 +164,9 @@ async def send_agreement(session: AsyncSession, owner: User, agreement_id: UUID)
         await session.flush()
     agreement.version = max(other.version or 0 for other in application.agreements) + 1
     agreement.status = AgreementStatus.SENT
+    agreement.is_amendment = signed_agreement is not None
     agreement.job_title = application.job.title
+    agreement.schedule = build_schedule(agreement, application.job)
     agreement.homeowner_signed_at = get_current_time()
     await notify_other_party(session, agreement, owner.id, NotificationKind.AGREEMENT_SENT)
     return agreement
@@ -170,7 +202,16 @@ def mark_agreement_withdrawn(agreement: Agreement) -> None:
     agreement.status = AgreementStatus.WITHDRAWN
 
 
+async def withdraw_sent_agreement(session: AsyncSession, application_id: UUID) -> None:
+    """Withdraw the application's sent version, if it has one, without a notification."""
+    if agreement := await find_sent_agreement(session, application_id):
+        mark_agreement_withdrawn(agreement)
+
+
 async def mark_agreement_accepted(session: AsyncSession, agreement: Agreement, job: Job) -> None:
+    agreement.hire_start_date = agreement.start_date
+    if previous_agreement := await find_signed_agreement(session, agreement.hire_id):
+        await supersede_signed_agreement(session, previous_agreement, agreement)
     agreement.status = AgreementStatus.ACCEPTED
     agreement.professional_signed_at = get_current_time()
     agreement.area_label = job.area_label
@@ -178,3 +219,15 @@ async def mark_agreement_accepted(session: AsyncSession, agreement: Agreement, j
     await notify_other_party(
         session, agreement, agreement.professional_id, NotificationKind.AGREEMENT_ACCEPTED
     )
+
+
+async def supersede_signed_agreement(
+    session: AsyncSession, agreement: Agreement, amendment: Agreement
+) -> None:
+    # An amendment can reschedule a visit or postpone the first day, but not restart the service.
+    start_date = agreement.hire_start_date
+    if start_date and start_date <= get_current_date_in_india() and not amendment.is_single_visit:
+        amendment.hire_start_date = start_date
+    agreement.status = AgreementStatus.SUPERSEDED
+    # uq_agreements_accepted requires this update to precede the amendment's.
+    await session.flush()

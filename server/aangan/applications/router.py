@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.applications import queries, service
-from aangan.applications.responses import build_application_response
+from aangan.applications.responses import fetch_application_response, fetch_application_responses
 from aangan.applications.schemas import ApplicationPage, ApplicationRequest, ApplicationResponse
 from aangan.auth.dependencies import CurrentProfessional, CurrentUser
 from aangan.database import count_by_value
@@ -28,7 +28,7 @@ async def fetch_application_page(
 ) -> ApplicationPage:
     page = await queries.list_applications(session, condition, statuses, cursor)
     return ApplicationPage(
-        items=[build_application_response(application, viewer) for application in page.items],
+        items=await fetch_application_responses(session, page.items, viewer),
         next_cursor=page.next_cursor,
         status_counts=await count_by_value(session, Application.status, condition),
     )
@@ -57,7 +57,7 @@ async def list_job_applications(
 @router.get("/applications/{id}")
 async def get_application(id: UUID, user: CurrentUser, session: Session) -> ApplicationResponse:
     application = await queries.get_visible_application(session, user, id)
-    return build_application_response(application, user)
+    return await fetch_application_response(session, application, user)
 
 
 @router.post("/jobs/{id}/applications", status_code=201)
@@ -77,4 +77,5 @@ async def mark_applications_read(id: UUID, user: CurrentUser, session: Session) 
 async def shortlist_application(
     id: UUID, user: CurrentUser, session: Session
 ) -> ApplicationResponse:
-    return build_application_response(await service.shortlist_application(session, user, id), user)
+    application = await service.shortlist_application(session, user, id)
+    return await fetch_application_response(session, application, user)

@@ -32,7 +32,7 @@ class ApplicationResponse(Schema):
     job: JobSummary
     professional: ProfessionalResponse
     latest_agreement: AgreementReference | None
-    """The highest version that was sent."""
+    """The highest version that was sent. After the hire: a sent amendment, else the signed one."""
     draft_agreement_id: UUID | None
     """Null except for the job's owner, as is `isRead`."""
     is_read: bool | None

@@ -67,6 +67,7 @@ LATEST_AGREEMENT_STATEMENT = (
         Agreement.homeowner_id.in_(MEMBER_IDS),
         Agreement.professional_id.in_(MEMBER_IDS),
         Agreement.status != AgreementStatus.DRAFT,
+        ~Agreement.is_obsolete_amendment,
     )
     .order_by(Agreement.homeowner_signed_at.desc())
     .limit(1)

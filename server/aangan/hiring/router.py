@@ -4,13 +4,13 @@ from fastapi import APIRouter
 
 from aangan.agreements.responses import build_agreement_response
 from aangan.agreements.schemas import AgreementResponse
-from aangan.applications.responses import build_application_response
+from aangan.applications.responses import fetch_application_response
 from aangan.applications.schemas import ApplicationResponse
 from aangan.auth.dependencies import CurrentUser
 from aangan.dependencies import Session
 from aangan.hiring import service
 from aangan.jobs.queries import get_visible_job
-from aangan.jobs.responses import build_job_response
+from aangan.jobs.responses import fetch_job_response
 from aangan.jobs.schemas import JobResponse
 
 router = APIRouter(tags=["hiring"])
@@ -24,16 +24,18 @@ async def accept_agreement(id: UUID, user: CurrentUser, session: Session) -> Agr
 @router.post("/jobs/{id}/close")
 async def close_job(id: UUID, user: CurrentUser, session: Session) -> JobResponse:
     await service.close_job(session, user, id)
-    return build_job_response(await get_visible_job(session, user, id), user)
+    return await fetch_job_response(session, await get_visible_job(session, user, id), user)
 
 
 @router.post("/applications/{id}/reject")
 async def reject_application(id: UUID, user: CurrentUser, session: Session) -> ApplicationResponse:
-    return build_application_response(await service.reject_application(session, user, id), user)
+    application = await service.reject_application(session, user, id)
+    return await fetch_application_response(session, application, user)
 
 
 @router.post("/applications/{id}/withdraw")
 async def withdraw_application(
     id: UUID, user: CurrentUser, session: Session
 ) -> ApplicationResponse:
-    return build_application_response(await service.withdraw_application(session, user, id), user)
+    application = await service.withdraw_application(session, user, id)
+    return await fetch_application_response(session, application, user)

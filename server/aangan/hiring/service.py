@@ -14,6 +14,7 @@ from aangan.agreements.service import (
     mark_agreement_accepted,
     mark_agreement_withdrawn,
     notify_other_party,
+    withdraw_sent_agreement,
 )
 from aangan.applications.queries import list_active_applications, lock_application
 from aangan.applications.service import (
@@ -45,16 +46,17 @@ REJECTION_REASONS = {
 async def accept_agreement(
     session: AsyncSession, professional: User, agreement_id: UUID
 ) -> Agreement:
-    """Sign as the professional, which hires them and rejects the other applicants."""
+    """Sign as the professional. A first signature hires them and rejects the other applicants."""
     agreement = await lock_agreement(session, professional, agreement_id, Role.PROFESSIONAL)
     if agreement.status == AgreementStatus.ACCEPTED:
         return agreement
     check_agreement_sent(agreement)
     application = await get_offered_application(session, professional, agreement)
     await mark_agreement_accepted(session, agreement, application.job)
-    mark_application_hired(application)
-    application.job.hired_user_id = professional.id
-    await end_job(session, application.job, JobStatus.HIRED)
+    if not agreement.is_amendment:
+        mark_application_hired(application)
+        application.job.hired_user_id = professional.id
+        await end_job(session, application.job, JobStatus.HIRED)
     return agreement
 
 
@@ -85,8 +87,7 @@ async def reject_locked_application(
 ) -> None:
     await mark_application_rejected(session, application, reason)
     # The rejection already notifies the professional, so the withdrawal does not.
-    if agreement := await find_sent_agreement(session, application.id):
-        mark_agreement_withdrawn(agreement)
+    await withdraw_sent_agreement(session, application.id)
 
 
 async def withdraw_application(

@@ -3,7 +3,7 @@
 from functools import cache
 from typing import NamedTuple
 
-from sqlalchemy import Uuid, any_, bindparam, literal_column, select
+from sqlalchemy import Uuid, any_, bindparam, exists, literal_column, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
@@ -11,6 +11,7 @@ from sqlalchemy.orm import defer
 from aangan.blocks.queries import build_not_hidden_condition
 from aangan.clock import get_current_time
 from aangan.geo.search import RingStatement, build_ring_statement, find_nearby
+from aangan.jobs.clashes import build_job_clash_condition, build_week_entry_condition
 from aangan.jobs.schemas import JobFeedQuery
 from aangan.models import Application, ApplicationStatus, Job, PayPeriod, ProfessionalProfile, User
 from aangan.models.base import Point
@@ -38,7 +39,9 @@ class FeedItem(NamedTuple):
 
 
 @cache
-def build_feed_statement(*, has_category: bool, has_pay_filter: bool) -> RingStatement:
+def build_feed_statement(
+    *, has_category: bool, has_pay_filter: bool, has_week_filter: bool = False
+) -> RingStatement:
     conditions = [
         # A literal, because a prepared statement cannot match a parameter to a partial index.
         Job.status == literal_column("'open'"),
@@ -51,6 +54,9 @@ def build_feed_statement(*, has_category: bool, has_pay_filter: bool) -> RingSta
     if has_pay_filter:
         conditions.append(Job.pay_period == bindparam("pay_period"))
         conditions.append(Job.budget_max >= bindparam("min_pay"))
+    if has_week_filter:
+        is_week_entry = build_week_entry_condition(bindparam("viewer_id"))
+        conditions.append(~exists().where(is_week_entry, build_job_clash_condition()))
     return build_ring_statement(Job, Job.id, lambda _: conditions)
 
 
@@ -62,6 +68,7 @@ async def find_nearby_jobs(
     statement = build_feed_statement(
         has_category=query.category is not None,
         has_pay_filter=query.min_pay is not None or query.pay_period is not None,
+        has_week_filter=query.fits_my_week,
     )
     page = await find_nearby(
         session,

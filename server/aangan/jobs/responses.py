@@ -1,9 +1,12 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from aangan.geo.cells import approximate_location, round_distance_km
 from aangan.geo.schemas import Location
 from aangan.jobs.feed import FeedItem
 from aangan.jobs.queries import ApplicantCounts, JobView
 from aangan.jobs.schemas import FeedJob, JobResponse, JobSummary, OwnedJob
-from aangan.models import Job, User
+from aangan.models import Job, Role, User
+from aangan.reputation.queries import fetch_reputation
 from aangan.schemas.fields import PartyResponse, Schedule
 
 
@@ -41,13 +44,14 @@ def build_owned_job(job: Job, counts: ApplicantCounts) -> OwnedJob:
     )
 
 
-def build_job_response(view: JobView, viewer: User) -> JobResponse:
+async def fetch_job_response(session: AsyncSession, view: JobView, viewer: User) -> JobResponse:
     job = view.job
     is_party = viewer.id in (job.owner_id, job.hired_user_id)
     return JobResponse(
         **vars(build_job_summary(job)),
         description=job.description,
         owner=PartyResponse.model_validate(job.owner),
+        owner_reputation=await fetch_reputation(session, job.owner_id, Role.HOMEOWNER),
         location=Location.model_validate(job.location) if is_party else None,
         address_line=job.address_line if is_party else None,
         hired_user_id=job.hired_user_id if is_party else None,

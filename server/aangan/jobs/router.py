@@ -7,7 +7,7 @@ from aangan.auth.dependencies import CurrentHomeowner, CurrentProfessional, Curr
 from aangan.database import count_by_value
 from aangan.dependencies import Session
 from aangan.jobs import feed, queries, service
-from aangan.jobs.responses import build_feed_job, build_job_response, build_owned_job
+from aangan.jobs.responses import build_feed_job, build_owned_job, fetch_job_response
 from aangan.jobs.schemas import (
     FeedPage,
     InvitationRequest,
@@ -50,7 +50,7 @@ async def list_owned_jobs(
 
 @router.get("/jobs/{id}")
 async def get_job(id: UUID, user: CurrentUser, session: Session) -> JobResponse:
-    return build_job_response(await queries.get_visible_job(session, user, id), user)
+    return await fetch_job_response(session, await queries.get_visible_job(session, user, id), user)
 
 
 @router.post("/jobs", status_code=201)

@@ -6,6 +6,7 @@ from pydantic import Field, ValidationInfo, field_validator
 
 from aangan.geo.schemas import IndianLocation, Location
 from aangan.models import ApplicationStatus, Category, JobStatus, PayPeriod
+from aangan.reputation.schemas import Reputation
 from aangan.schemas.base import PageResponse, Schema
 from aangan.schemas.fields import (
     MAX_RUPEES,
@@ -58,6 +59,8 @@ class JobFeedQuery(Schema):
     """Defaults to `month` if `minPay` is given."""
     max_distance_km: float | None = Field(default=None, gt=0)
     """The professional's radius applies if it is smaller."""
+    fits_my_week: bool = False
+    """Omit the jobs that overlap one of the caller's weekly agreements."""
     cursor: str | None = None
 
 
@@ -100,6 +103,7 @@ class OwnedJobPage(PageResponse[OwnedJob]):
 class JobResponse(JobSummary):
     description: str
     owner: PartyResponse
+    owner_reputation: Reputation
     location: Location | None
     """Null except for the owner and the hired professional, as are the next two fields."""
     address_line: str | None

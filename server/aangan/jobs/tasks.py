@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aangan.clock import get_current_time
 from aangan.context import AppContext
 from aangan.database import process_rows
+from aangan.jobs.alerts import send_alert_batch
 from aangan.models import Job, JobStatus, Notification, NotificationKind
 from aangan.notifications.service import send_notification
 
@@ -28,3 +29,8 @@ async def send_expiry_reminder(session: AsyncSession, job: Job) -> None:
         session,
         Notification(user_id=job.owner_id, kind=NotificationKind.JOB_EXPIRING, job_id=job.id),
     )
+
+
+async def send_job_alerts(context: AppContext) -> None:
+    statement = select(Job).where(Job.is_alert_pending).order_by(Job.created_at)
+    await process_rows(context.session_factory, statement, send_alert_batch)

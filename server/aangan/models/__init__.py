@@ -1,6 +1,6 @@
 """SQLAlchemy models. Importing this package registers every table on `Base.metadata`."""
 
-from aangan.models.agreements import Agreement, AgreementStatus
+from aangan.models.agreements import Agreement, AgreementStatus, EndReason
 from aangan.models.applications import (
     ACTIVE_APPLICATION_STATUSES,
     Application,
@@ -25,11 +25,13 @@ from aangan.models.moderation import Report, ReportMedia
 from aangan.models.notifications import DevicePlatform, DeviceToken, Notification, NotificationKind
 from aangan.models.outbox import OutboxMail, OutboxPush, OutboxRecord
 from aangan.models.professionals import KycStatus, ProfessionalProfile
+from aangan.models.references import TAGS_BY_SUBJECT_ROLE, Reference, ReferenceTag
 from aangan.models.users import PushTopic, Role, User
 
 __all__ = [
     "ACTIVE_APPLICATION_STATUSES",
     "KYC_REJECTION_REASONS",
+    "TAGS_BY_SUBJECT_ROLE",
     "Agreement",
     "AgreementStatus",
     "Application",
@@ -42,6 +44,7 @@ __all__ = [
     "ConversationMember",
     "DevicePlatform",
     "DeviceToken",
+    "EndReason",
     "Job",
     "JobInvitation",
     "JobStatus",
@@ -65,6 +68,8 @@ __all__ = [
     "ProfessionalProfile",
     "PushTopic",
     "QuickReplyCode",
+    "Reference",
+    "ReferenceTag",
     "RejectionReason",
     "Report",
     "ReportMedia",

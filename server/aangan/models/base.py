@@ -3,8 +3,8 @@ from enum import StrEnum
 from typing import Any, ClassVar, NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, MetaData, SmallInteger, Text
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy import Computed, DateTime, Enum, MetaData, SmallInteger, Text
+from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, Range
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from aangan.clock import get_current_time
@@ -69,3 +69,17 @@ class GeohashCellMixin:
     @property
     def cell_center(self) -> Point:
         return Point(self.cell_lat, self.cell_lng)
+
+
+class WeekMinutesMixin:
+    """The minutes of the week that the `schedule` column occupies, for overlap queries.
+
+    Migration 0004 defines the SQL function `compute_week_minutes`.
+    """
+
+    week_minutes: Mapped[list[Range[int]] | None] = mapped_column(
+        INT4MULTIRANGE,
+        Computed("compute_week_minutes(schedule)", persisted=True),
+        deferred=True,
+        deferred_raiseload=True,
+    )

@@ -7,7 +7,7 @@ from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from aangan.clock import get_current_time
-from aangan.models.base import Base, GeohashCellMixin, JsonObject, Point, Record
+from aangan.models.base import Base, GeohashCellMixin, JsonObject, Point, Record, WeekMinutesMixin
 from aangan.models.enums import Category, PayPeriod
 from aangan.models.users import User
 
@@ -19,13 +19,14 @@ class JobStatus(StrEnum):
     EXPIRED = auto()
 
 
-class Job(GeohashCellMixin, Record):
+class Job(GeohashCellMixin, WeekMinutesMixin, Record):
     __tablename__ = "jobs"
     __table_args__ = (
         CheckConstraint("budget_min BETWEEN 1 AND budget_max", name="budget_order"),
         Index(None, "owner_id", "created_at", "id"),
         Index(None, "hired_user_id", postgresql_where="hired_user_id IS NOT NULL"),
         Index(None, "expires_at", postgresql_where="status = 'open'"),
+        Index("ix_jobs_alert_pending", "created_at", postgresql_where="is_alert_pending"),
         # Holds every column that the nearby search reads, for index-only scans.
         Index(
             "ix_jobs_nearby",
@@ -59,6 +60,7 @@ class Job(GeohashCellMixin, Record):
     hired_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     expires_at: Mapped[datetime]
     is_expiry_reminder_sent: Mapped[bool] = mapped_column(default=False)
+    is_alert_pending: Mapped[bool] = mapped_column(default=True, server_default="false")
 
     owner: Mapped[User] = relationship(foreign_keys=owner_id, lazy="raise")
 

@@ -20,6 +20,10 @@ class NotificationKind(StrEnum):
     AGREEMENT_ACCEPTED = auto()
     AGREEMENT_DECLINED = auto()
     AGREEMENT_WITHDRAWN = auto()
+    AGREEMENT_ENDED = auto()
+    AGREEMENT_REFERENCE = auto()
+    AGREEMENT_REFERENCE_VISIBLE = auto()
+    JOB_ALERT = auto()
     JOB_INVITATION = auto()
     JOB_EXPIRING = auto()
     MESSAGE = auto()
@@ -34,6 +38,14 @@ class Notification(Record):
         Index(None, "user_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where="NOT is_read"),
         Index(None, "kyc_attempt_id", postgresql_where="kyc_attempt_id IS NOT NULL"),
+        Index("ix_notifications_push_deferred", "created_at", postgresql_where="is_push_deferred"),
+        Index(
+            "uq_notifications_job_alert",
+            "user_id",
+            "job_id",
+            unique=True,
+            postgresql_where="kind = 'job_alert'",
+        ),
         UniqueConstraint("conversation_id", "user_id"),
     )
 
@@ -54,6 +66,7 @@ class Notification(Record):
     )
     rejection_reason: Mapped[RejectionReason | None]
     is_read: Mapped[bool] = mapped_column(default=False)
+    is_push_deferred: Mapped[bool] = mapped_column(server_default="false")
 
     user: Mapped[User] = relationship(foreign_keys=user_id, lazy="raise")
     actor: Mapped[User | None] = relationship(foreign_keys=actor_id, lazy="raise")

@@ -58,6 +58,8 @@ class ProfessionalProfile(GeohashCellMixin, Base):
     kyc_status: Mapped[KycStatus] = mapped_column(default=KycStatus.NONE)
     kyc_verified_at: Mapped[datetime | None]
     id_last4: Mapped[str | None] = mapped_column(String(4))
+    is_looking_for_work: Mapped[bool] = mapped_column(default=True, server_default="true")
+    has_job_alerts: Mapped[bool] = mapped_column(default=True, server_default="true")
     # Derived by sync_search_columns, and stored because the partial index needs a column.
     is_searchable: Mapped[bool] = mapped_column(default=False)
 

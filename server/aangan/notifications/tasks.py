@@ -5,6 +5,7 @@ from sqlalchemy.orm import joinedload
 
 from aangan.context import AppContext
 from aangan.models import DeviceToken, Notification, OutboxPush
+from aangan.notifications.bulk import enqueue_deferred_pushes
 from aangan.notifications.push import PUSH_TOPICS
 from aangan.notifications.responses import NOTIFICATION_LOAD_OPTIONS, build_notification_response
 from aangan.outbox.service import deliver_due_records
@@ -14,6 +15,9 @@ from aangan.providers.push import PushPayload, PushSender
 async def deliver_pushes(context: AppContext) -> None:
     deliver_record = partial(deliver_push, context.providers.push_sender)
     await deliver_due_records(context.session_factory, OutboxPush, deliver_record)
+    # Only a drained outbox takes another batch, so job alerts never queue up ahead of a message.
+    async with context.session_factory.begin() as session:
+        await enqueue_deferred_pushes(session)
 
 
 async def deliver_push(sender: PushSender | None, session: AsyncSession, push: OutboxPush) -> None:

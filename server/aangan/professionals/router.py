@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query
 
 from aangan.auth.dependencies import CurrentHomeowner, CurrentProfessional, CurrentUser
 from aangan.dependencies import Session
+from aangan.models import Role
 from aangan.professionals import queries, service
 from aangan.professionals.responses import build_professional_response
 from aangan.professionals.schemas import (
@@ -13,7 +14,9 @@ from aangan.professionals.schemas import (
     ProfessionalSearchQuery,
     ProfileRequest,
     ProfileResponse,
+    ProfileSettingsRequest,
 )
+from aangan.reputation.queries import fetch_reputation, fetch_reputations
 
 router = APIRouter(tags=["professionals"])
 
@@ -30,13 +33,25 @@ async def update_profile(
     return ProfileResponse.model_validate(await service.update_profile(session, user, body))
 
 
+@router.patch("/me/professional-profile")
+async def update_profile_settings(
+    body: ProfileSettingsRequest, user: CurrentProfessional, session: Session
+) -> ProfileResponse:
+    return ProfileResponse.model_validate(await service.update_profile(session, user, body))
+
+
 @router.get("/professionals")
 async def search_professionals(
     query: Annotated[ProfessionalSearchQuery, Query()], user: CurrentHomeowner, session: Session
 ) -> ProfessionalPage:
     page = await queries.find_nearby_professionals(session, user, query)
+    user_ids = [item.profile.user_id for item in page.items]
+    reputations = await fetch_reputations(session, user_ids, Role.PROFESSIONAL)
     return ProfessionalPage(
-        items=[build_professional_response(*item) for item in page.items],
+        items=[
+            build_professional_response(profile, distance_km, reputations[profile.user_id])
+            for profile, distance_km in page.items
+        ],
         next_cursor=page.next_cursor,
     )
 
@@ -49,4 +64,5 @@ async def get_professional(
     job_id: Annotated[UUID | None, Query(alias="jobId")] = None,
 ) -> ProfessionalResponse:
     profile, distance_km = await queries.get_visible_professional(session, user, id, job_id)
-    return build_professional_response(profile, distance_km)
+    reputation = await fetch_reputation(session, id, Role.PROFESSIONAL)
+    return build_professional_response(profile, distance_km, reputation)

@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StrictBool
 
 from aangan.models import Category, Language, PayPeriod
 from aangan.models.professionals import MAX_RADIUS_KM
+from aangan.reputation.schemas import Reputation
 from aangan.schemas.base import PageResponse, Schema
 from aangan.schemas.fields import DEDUPLICATED, Rupees, Schedule, Skills
 
@@ -22,6 +23,13 @@ class ProfileRequest(Schema):
     radius_km: int = Field(ge=1, le=MAX_RADIUS_KM, strict=True)
 
 
+class ProfileSettingsRequest(Schema):
+    """An omitted field keeps its value."""
+
+    is_looking_for_work: StrictBool | None = None
+    has_job_alerts: StrictBool | None = None
+
+
 class ProfessionalSearchQuery(Schema):
     category: Category | None = None
     job_id: UUID | None = None
@@ -29,7 +37,7 @@ class ProfessionalSearchQuery(Schema):
     cursor: str | None = None
 
 
-class ProfileResponse(Schema):
+class PublicProfile(Schema):
     """`availability` and `expectedPay` are null until the profile is first saved."""
 
     categories: list[Category]
@@ -44,13 +52,21 @@ class ProfileResponse(Schema):
     is_verified: bool
 
 
-class ProfessionalResponse(ProfileResponse):
+class ProfileResponse(PublicProfile):
+    """A profile as its owner sees it."""
+
+    is_looking_for_work: bool
+    has_job_alerts: bool
+
+
+class ProfessionalResponse(PublicProfile):
     """A professional as a homeowner sees them: without a pin, area or address."""
 
     id: UUID
     display_name: str | None
     photo_url: str | None
     distance_km: float | None
+    reputation: Reputation
 
 
 class ProfessionalPage(PageResponse[ProfessionalResponse]):

@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aangan.geo.cells import assign_cell, measure_distance_km
 from aangan.models import ProfessionalProfile, Role, User
 from aangan.models.base import Point
-from aangan.professionals.schemas import ProfileRequest
+from aangan.professionals.schemas import ProfileRequest, ProfileSettingsRequest
 
 
 async def get_profile(session: AsyncSession, professional: User) -> ProfessionalProfile:
@@ -22,14 +22,18 @@ async def sync_profile(session: AsyncSession, user: User) -> None:
 
 def sync_search_columns(profile: ProfessionalProfile) -> None:
     assign_cell(profile, profile.user.require_location())
-    profile.is_searchable = profile.user.role == Role.PROFESSIONAL and profile.is_complete
+    profile.is_searchable = (
+        profile.user.role == Role.PROFESSIONAL
+        and profile.is_complete
+        and profile.is_looking_for_work
+    )
 
 
 async def update_profile(
-    session: AsyncSession, professional: User, request: ProfileRequest
+    session: AsyncSession, professional: User, request: ProfileRequest | ProfileSettingsRequest
 ) -> ProfessionalProfile:
     profile = await get_profile(session, professional)
-    profile.assign_columns(request.model_dump(by_alias=False))
+    profile.assign_columns(request.model_dump(by_alias=False, exclude_none=True))
     sync_search_columns(profile)
     return profile
 

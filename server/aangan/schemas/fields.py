@@ -9,6 +9,7 @@ from aangan.schemas.base import Schema
 from aangan.schemas.text import SINGLE_LINE
 
 MAX_RUPEES = 10_000_000
+MAX_SHIFT_COUNT = 3
 
 ItemT = TypeVar("ItemT")
 
@@ -51,7 +52,7 @@ class Shift(Schema):
 
 class Schedule(Schema):
     days: NonEmptyWeekdays
-    shifts: list[Shift] = Field(min_length=1, max_length=3)
+    shifts: list[Shift] = Field(min_length=1, max_length=MAX_SHIFT_COUNT)
 
 
 class PartyResponse(Schema):

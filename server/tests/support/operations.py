@@ -26,6 +26,7 @@ PROFESSIONAL_OPERATIONS = {
     "get_profile",
     "start_kyc_attempt",
     "update_profile",
+    "update_profile_settings",
     "withdraw_application",
 }
 

@@ -44,7 +44,7 @@ def build_profile_record(location=HOME_LOCATION, **overrides):
         terms_accepted_at=get_current_time(),
         **location,
     )
-    defaults = {"categories": ["cook"], "radius_km": 5}
+    defaults = {"categories": ["cook"], "radius_km": 5, "is_looking_for_work": True}
     profile = ProfessionalProfile(user=user, user_id=user.id, **defaults | overrides)
     sync_search_columns(profile)
     return profile

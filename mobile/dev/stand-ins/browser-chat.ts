@@ -48,6 +48,11 @@ const pickFiles: MediaPicker['pickFiles'] = (source) =>
   });
 
 export function createBrowserChatServices(): Partial<Services> {
+  // On a phone, a multiline field is as high as its text.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
   return {
     // A browser sends no header with the handshake, so the dev server reads the query string.
     openSocket: (url, token, listeners) =>

@@ -10,7 +10,6 @@ import { SocketClient } from '@/api/socket-client';
 import { NOTIFICATIONS_QUERY_KEY } from '@/hooks/use-notifications';
 import { getFileExtension, getOriginalFile, type LocalFile } from '@/lib/media';
 import type { Services } from '@/services/types';
-import { advanceReadPosition } from '@/stores/chat';
 import { MessageQueue, type Attachment } from '@/stores/message-queue';
 
 import { AttachmentUploader } from './attachment-uploader';
@@ -102,8 +101,7 @@ export class ChatClient {
     if (uri) this.options.services.files.deleteFile(uri);
   }
 
-  markRead(conversationId: string, sequenceNumber: number): void {
-    advanceReadPosition(conversationId, sequenceNumber);
+  sendReadReceipt(conversationId: string, sequenceNumber: number): void {
     this.socket.sendFrame({ event: 'read', data: { conversationId, sequenceNumber } });
   }
 

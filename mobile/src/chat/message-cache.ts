@@ -7,6 +7,7 @@ import type { MessagePage, MessageResponse } from '@/api/schema';
 export const MESSAGES_QUERY_KEY = ['messages'];
 // Enough to fill the screen.
 const MIN_LOADED_COUNT = 20;
+const NO_ATTACHMENT = { media: null, mediaUrl: null, mediaBytes: null, location: null };
 
 /** Keeps the objects of known messages, so that their rows do not re-render. */
 export function mergeMessages(
@@ -45,6 +46,17 @@ export class MessageCache {
     this.queryClient.setQueryData(
       [...MESSAGES_QUERY_KEY, conversationId],
       mergeMessages(this.getMessages(conversationId), messages),
+    );
+  }
+
+  /** Repeats what the server did to the messages of a deleted account. No catch-up reports it. */
+  removeAttachments(conversationId: string, senderId: string): void {
+    this.queryClient.setQueryData<MessageResponse[]>(
+      [...MESSAGES_QUERY_KEY, conversationId],
+      (messages) =>
+        messages?.map((message) =>
+          message.senderId === senderId ? { ...message, ...NO_ATTACHMENT } : message,
+        ),
     );
   }
 

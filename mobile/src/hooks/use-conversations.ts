@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
@@ -36,15 +37,16 @@ export function useConversations(): PagedQuery<ConversationPage> {
 export function useConversationSync(): void {
   const client = useChatClient();
   const isConnected = useStore(client.connectionStore);
+  const isFocused = useIsFocused();
   const conversations = useConversationPages().data?.items;
   useEffect(() => {
-    if (!isConnected) return;
+    if (!isConnected || !isFocused) return;
     for (const { id, readSequenceNumber, unreadCount, lastMessage } of conversations ?? []) {
       if (unreadCount === 0 || !lastMessage) continue;
-      if (getReadPosition(id) > readSequenceNumber) client.markRead(id, getReadPosition(id));
+      if (getReadPosition(id) > readSequenceNumber) client.sendReadReceipt(id, getReadPosition(id));
       client.messageCache.prefetchUpTo(lastMessage);
     }
-  }, [client, conversations, isConnected]);
+  }, [client, conversations, isConnected, isFocused]);
 }
 
 export function useConversation(id: string): UseQueryResult<ConversationResponse> {

@@ -10,7 +10,7 @@ import type { MessageContent } from '@/chat/chat-client';
 import { findLastContiguousNumber } from '@/chat/message-cache';
 import { showToast } from '@/components/ui/ToastHost';
 import { useChatClient } from '@/providers/ChatProvider';
-import { useChatStore } from '@/stores/chat';
+import { advanceReadPosition, useChatStore } from '@/stores/chat';
 import type { QueuedMessage } from '@/stores/message-queue';
 
 import type { Mutation } from './types';
@@ -18,8 +18,16 @@ import { useRequestPushPermission } from './use-push';
 import { useScreenQuery } from './use-screen-query';
 
 /** The loaded history, newest message first. */
-export function useMessages(conversationId: string): UseQueryResult<MessageResponse[]> {
-  return useScreenQuery(useChatClient().messageCache.getQueryOptions(conversationId));
+export function useMessages({
+  id,
+  otherParty,
+}: ConversationResponse): UseQueryResult<MessageResponse[]> {
+  const { messageCache } = useChatClient();
+  const deletedUserId = otherParty.displayName === null ? otherParty.id : undefined;
+  useEffect(() => {
+    if (deletedUserId) messageCache.removeAttachments(id, deletedUserId);
+  }, [deletedUserId, id, messageCache]);
+  return useScreenQuery(messageCache.getQueryOptions(id));
 }
 
 export function useFetchOlderMessages(conversationId: string): Mutation<void> {
@@ -72,8 +80,13 @@ export function useReadReceipt(
       senderId === otherParty.id && sequenceNumber <= lastContiguousNumber,
   )?.sequenceNumber;
 
+  // The local position includes own messages, which would otherwise count as unread in the list.
+  useEffect(() => {
+    if (isVisible) advanceReadPosition(id, lastContiguousNumber);
+  }, [id, isVisible, lastContiguousNumber]);
+
   // A receipt has no acknowledgement, so a change of isConnected repeats it.
   useEffect(() => {
-    if (isVisible && readNumber) client.markRead(id, readNumber);
+    if (isVisible && readNumber) client.sendReadReceipt(id, readNumber);
   }, [client, id, isConnected, isVisible, readNumber]);
 }

@@ -15,11 +15,6 @@ export type LocalFile = FileDetails & { uri: string };
 /** A file on the server, with its path in the download cache. */
 export type RemoteFile = CachePath & { url: string };
 
-interface Size {
-  width: number;
-  height: number;
-}
-
 export function getOriginalFile({ id, url, fileName }: MediaResponse): RemoteFile {
   return { url, directoryName: id, fileName };
 }
@@ -31,13 +26,6 @@ export function getThumbnailFile({ id, thumbnailUrl }: MediaResponse): RemoteFil
 
 export function isOversized({ kind, bytes }: FileDetails): boolean {
   return bytes > MAX_MEGABYTES[kind] * MEGABYTE;
-}
-
-/** Scales a size down, never up, so that neither side exceeds `maxSide`. */
-export function fitWithin({ width, height }: Size, maxSide: number): Size {
-  const scale = Math.min(1, maxSide / Math.max(width, height));
-  const scaleSide = (side: number): number => Math.max(1, Math.round(side * scale));
-  return { width: scaleSide(width), height: scaleSide(height) };
 }
 
 /** Returns the extension without its dot, or an empty string. */

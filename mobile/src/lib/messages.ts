@@ -1,4 +1,6 @@
-import { subHours } from 'date-fns/subHours';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
 import type { ConversationResponse, MessageResponse } from '@/api/schema';
@@ -53,9 +55,20 @@ export function formatMessageTime({ sentAt }: ChatMessage): string {
   return formatHour(convertToIndiaTime(new Date(sentAt)).hour);
 }
 
+function countDaysSince(isoDate: string): number {
+  return differenceInCalendarDays(parseISO(getTodayInIndia()), parseISO(isoDate));
+}
+
 export function formatMessageDay(message: ChatMessage): string {
   const isoDate = getMessageDate(message);
-  if (isoDate === getTodayInIndia()) return t('chat.today');
-  const yesterday = convertToIndiaTime(subHours(new Date(), 24)).isoDate;
-  return isoDate === yesterday ? t('chat.yesterday') : formatDate(isoDate);
+  if (countDaysSince(isoDate) === 0) return t('chat.today');
+  return countDaysSince(isoDate) === 1 ? t('chat.yesterday') : formatDate(isoDate);
+}
+
+/** The short form for the list of chats: the time today, and otherwise the day. */
+export function formatMessageAge(message: ChatMessage): string {
+  const isoDate = getMessageDate(message);
+  if (countDaysSince(isoDate) === 0) return formatMessageTime(message);
+  if (countDaysSince(isoDate) === 1) return t('chat.yesterday');
+  return lightFormat(parseISO(isoDate), 'dd/MM/yy');
 }

@@ -4,7 +4,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { MediaKind } from '@/api/schema';
-import { fitWithin, type LocalFile } from '@/lib/media';
+import type { LocalFile } from '@/lib/media';
 
 export type PickerSource = 'photoCamera' | 'videoCamera' | 'gallery' | 'singlePhoto' | 'document';
 
@@ -40,22 +40,25 @@ export function describeFile(kind: MediaKind, uri: string): LocalFile {
 }
 
 async function resizePhoto(sourceUri: string): Promise<LocalFile> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  // The decoded size has the EXIF orientation applied, unlike the size that some pickers report.
-  const original = await context.renderAsync();
-  const resized = await context.resize(fitWithin(original, MAX_PHOTO_SIDE)).renderAsync();
-  const { uri, width, height } = await resized.saveAsync({
+  // The bounds apply while decoding, so a 50-megapixel photo is never in memory at full size.
+  const context = ImageManipulator.manipulate(sourceUri, {
+    maxWidth: MAX_PHOTO_SIDE,
+    maxHeight: MAX_PHOTO_SIDE,
+  });
+  const image = await context.renderAsync();
+  const { uri, width, height } = await image.saveAsync({
     format: SaveFormat.JPEG,
     compress: JPEG_QUALITY,
   });
-  for (const nativeObject of [context, original, resized]) nativeObject.release();
+  context.release();
+  image.release();
   new File(sourceUri).delete();
   return { ...describeFile('image', uri), width, height };
 }
 
 async function convertResult({ assets }: ImagePicker.ImagePickerResult): Promise<LocalFile[]> {
   const files: LocalFile[] = [];
-  // Sequential, because each decoded photo takes tens of megabytes.
+  // Sequential, because each decoded photo takes several megabytes.
   for (const { type, uri, width, height, duration } of assets ?? []) {
     files.push(
       type === 'video'

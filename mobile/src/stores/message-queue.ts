@@ -66,9 +66,12 @@ export class MessageQueue {
     return this.getMessages().find((message) => message.clientMessageId === clientMessageId);
   }
 
-  /** Loads the stored messages once. */
+  /** Loads the stored messages once. After a failure, the next call reads again. */
   restoreMessages(): Promise<void> {
-    this.restoration ??= this.readRows();
+    this.restoration ??= this.readRows().catch((error: unknown) => {
+      this.restoration = undefined;
+      throw error;
+    });
     return this.restoration;
   }
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { MEGABYTE } from '@/lib/chat-limits';
 import { createFakeMediaPicker } from '@dev/stand-ins/media-picker';
@@ -68,7 +68,7 @@ test('7. a 60 MB video is rejected with the size message, and nothing is uploade
 
 test('8. the homeowner sees no phone number in the chat or on the profile', async () => {
   const { homeowner, professional, conversation } = await createConversation();
-  await sendFromOtherPhone(professional, conversation.id, 'Namaste');
+  await sendFromOtherPhone(professional, conversation.id, { body: 'Namaste' });
   await renderApp(homeowner, createRealTransport());
 
   await openApplicantChat();
@@ -82,11 +82,11 @@ test('8. the homeowner sees no phone number in the chat or on the profile', asyn
 
 test('8. the professional sees no phone number on the job or in the chat', async () => {
   const { homeowner, professional, conversation, job } = await createConversation();
-  await sendFromOtherPhone(homeowner, conversation.id, 'Namaste');
+  await sendFromOtherPhone(homeowner, conversation.id, { body: 'Namaste' });
   await renderApp(professional, createRealTransport());
 
   await pressCard(job.title);
-  await waitFor(() => expect(screen.getByText('Ananya Rao')).toBeOnTheScreen());
+  await screen.findByText('Ananya Rao');
   expectNoPhoneNumber([homeowner, professional]);
 
   await pressButton('Message');

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import NodeWebSocket from 'ws';
 
 import { createAuthHeaders, unwrapResponse } from '@/api/client';
+import type { MessageSendRequest } from '@/api/schema';
 import { openSocket } from '@/services/socket';
 import type { Account } from '@dev/support/accounts';
 
@@ -26,10 +27,14 @@ export function createRealTransport() {
 }
 
 /** Sends a message from another phone, which the simulated network does not affect. */
-export async function sendFromOtherPhone(sender: Account, conversationId: string, body: string) {
+export async function sendFromOtherPhone(
+  sender: Account,
+  conversationId: string,
+  content: Partial<MessageSendRequest>,
+) {
   const socket = new NodeWebSocket(`${API_URL}/ws`, { headers: createAuthHeaders(sender.token) });
   await once(socket, 'open');
-  const data = { clientMessageId: randomUUID(), conversationId, type: 'text', body };
+  const data = { clientMessageId: randomUUID(), conversationId, type: 'text', ...content };
   socket.send(JSON.stringify({ event: 'message.send', data }));
   await once(socket, 'message');
   socket.close();

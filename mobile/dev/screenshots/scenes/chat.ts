@@ -36,6 +36,13 @@ export async function createScenes({
           .getByRole('button', { name: t('voice.play'), exact: true })
           .evaluate((element) => element.scrollIntoView({ block: 'end' })),
     },
+    {
+      name: 'chat-video',
+      interact: ({ page, t }) =>
+        page
+          .getByRole('button', { name: t('messageTypes.video'), exact: true })
+          .evaluate((element) => element.scrollIntoView({ block: 'center' })),
+    },
     { name: 'chat-professional', account: applicant },
     { name: 'chat-attach', interact: ({ t, pressButton }) => pressButton(t('chat.attach')) },
     { name: 'chat-attachment-preview', interact: pickPhoto },
@@ -52,6 +59,8 @@ export async function createScenes({
       account: applicant,
       async interact(controls) {
         const { page, t, pressButton } = controls;
+        await page.getByText(t('messageTypes.location'), { exact: true }).waitFor();
+        await page.evaluate(() => document.fonts.ready);
         await page.context().setOffline(true);
         await pickPhoto(controls);
         await pressButton(t('chat.send'));

@@ -8,6 +8,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TextField } from '@/components/ui/TextField';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useSendMessage } from '@/hooks/use-messages';
 import { MESSAGE_LENGTH } from '@/lib/chat-limits';
 import { findTextError } from '@/lib/field-schemas';
@@ -32,13 +33,11 @@ export function AttachmentPreviewScreen({
   const [isSending, setIsSending] = useState(false);
   const [unsentFiles] = useState(() => new Set(files));
   const captionError = findTextError(caption, MESSAGE_LENGTH);
+  const disableGuard = useDiscardGuard(caption !== '' || isSending);
 
   useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () =>
-        unsentFiles.forEach(({ uri }) => deleteFile(uri)),
-      ),
-    [deleteFile, navigation, unsentFiles],
+    () => () => unsentFiles.forEach(({ uri }) => deleteFile(uri)),
+    [deleteFile, unsentFiles],
   );
 
   async function sendFiles(): Promise<void> {
@@ -48,6 +47,7 @@ export function AttachmentPreviewScreen({
       if (!(await sendMessage({ type: file.kind, file, body }))) return setIsSending(false);
       unsentFiles.delete(file);
     }
+    disableGuard();
     navigation.goBack();
   }
 

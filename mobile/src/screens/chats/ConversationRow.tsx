@@ -10,12 +10,9 @@ import { Text } from '@/components/ui/Text';
 import { UserAvatar } from '@/components/UserAvatar';
 import { useIsTyping } from '@/hooks/use-conversations';
 import { useQueuedMessages } from '@/hooks/use-messages';
-import { getTodayInIndia } from '@/lib/dates';
 import {
-  formatMessageDay,
-  formatMessageTime,
+  formatMessageAge,
   getDeliveryStatus,
-  getMessageDate,
   getMessageText,
   type ChatMessage,
 } from '@/lib/messages';
@@ -52,9 +49,7 @@ export function ConversationRow({ conversation, onPress }: ConversationRowProps)
               color={isUnread ? 'blue' : 'muted'}
               style={styles.time}
             >
-              {getMessageDate(message) === getTodayInIndia()
-                ? formatMessageTime(message)
-                : formatMessageDay(message)}
+              {formatMessageAge(message)}
             </Text>
           )}
         </Row>

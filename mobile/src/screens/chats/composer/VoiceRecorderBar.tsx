@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Text } from '@/components/ui/Text';
@@ -66,17 +66,18 @@ export function VoiceRecorderBar({ conversationId, onClose }: VoiceRecorderBarPr
           <Text color="red">{t('voice.recording')}</Text>
         </Row>
       )}
-      <Row justify="space-between">
-        <IconButton
+      <Row canWrap gap="xs" justify="space-between">
+        <Button
+          variant="ghost"
           icon="trash-2"
-          label={t('voice.discard')}
+          label={t('common.delete')}
           isDisabled={isSending}
           onPress={discardRecording}
         />
         {!file && (
-          <IconButton
+          <Button
+            variant="ghost"
             icon="stop-circle"
-            color="red"
             label={t('voice.stop')}
             isDisabled={isTooShort}
             onPress={stopRecording}

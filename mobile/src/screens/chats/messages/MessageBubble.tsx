@@ -30,7 +30,14 @@ export function MessageBubble({ message, status, isFirstOfGroup }: MessageBubble
   const text = getMessageText(message);
   const hasAttachment = message.type !== 'text';
   return (
-    <View style={[styles.bubble, styles[side], isFirstOfGroup && styles[`${side}First`]]}>
+    <View
+      style={[
+        styles.bubble,
+        styles[side],
+        isFirstOfGroup && styles.firstOfGroup,
+        isFirstOfGroup && !hasAttachment && styles[`${side}Corner`],
+      ]}
+    >
       {hasAttachment && <MessageAttachment message={message} colors={colors} />}
       {isQueued(message) && <UploadProgress message={message} />}
       <View style={[styles.textAndTime, hasAttachment && styles.caption]}>
@@ -52,10 +59,11 @@ export function MessageBubble({ message, status, isFirstOfGroup }: MessageBubble
 
 const useStyles = createThemedStyles((colors) => ({
   bubble: { maxWidth: '78%', marginTop: 2, padding: SPACING.xs, borderRadius: BUBBLE_RADIUS },
+  firstOfGroup: { marginTop: SPACING.sm },
   own: { alignSelf: 'flex-end', backgroundColor: colors.primary },
-  ownFirst: { marginTop: SPACING.sm, borderTopEndRadius: SPACING.xs },
+  ownCorner: { borderTopEndRadius: SPACING.xs },
   other: { alignSelf: 'flex-start', backgroundColor: colors.pressed },
-  otherFirst: { marginTop: SPACING.sm, borderTopStartRadius: SPACING.xs },
+  otherCorner: { borderTopStartRadius: SPACING.xs },
   // The time shares the line with a short text, and wraps below a long one.
   textAndTime: {
     flexDirection: 'row',

@@ -61,7 +61,7 @@ export function MessageList({ conversation }: { conversation: ConversationRespon
   const styles = useStyles();
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const query = useMessages(conversation.id);
+  const query = useMessages(conversation);
   const fetchOlder = useFetchOlderMessages(conversation.id);
   const history = query.data ?? NO_MESSAGES;
   const queue = useQueuedMessages(conversation.id);

@@ -11,8 +11,8 @@ from aangan.production.metrics import create_metrics_registry
 from aangan.server_config import create_server_config
 
 SHUTDOWN_TIMEOUT_SECONDS = 30
-# A process answers no health check until it has imported the application.
-PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
+# uvicorn replaces a process that is silent for this long. Its default is too short under load.
+PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 15
 
 
 def main() -> None:

@@ -16,12 +16,14 @@ from dev.settings import DevSettings
 from tests.support.chat import create_conversation
 from tests.support.clients import ApiClient
 from tests.support.factories import (
+    accept_agreement,
     create_application,
     create_homeowner,
     create_job,
     create_professional,
     create_sent_agreement,
 )
+from tests.support.hires import end_agreement
 from tests.support.sockets import open_socket, serve_app
 
 hypothesis_settings.register_profile(
@@ -114,6 +116,21 @@ async def application(professional, job):
 @pytest.fixture
 async def sent_agreement(homeowner, application):
     return await create_sent_agreement(homeowner, application)
+
+
+@pytest.fixture
+async def signed_agreement(professional, sent_agreement):
+    return await accept_agreement(professional, sent_agreement)
+
+
+@pytest.fixture
+async def amendment(homeowner, application, signed_agreement):
+    return await create_sent_agreement(homeowner, application, salary=13000)
+
+
+@pytest.fixture
+async def ended_agreement(homeowner, signed_agreement):
+    return await end_agreement(homeowner, signed_agreement)
 
 
 @pytest.fixture

@@ -3,7 +3,17 @@
 from datetime import datetime, time
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Uuid,
+    any_,
+    except_,
+    func,
+    literal,
+    or_,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.blocks.queries import build_not_hidden_condition
@@ -19,7 +29,6 @@ from aangan.models import (
     Notification,
     NotificationKind,
     ProfessionalProfile,
-    User,
 )
 from aangan.models.professionals import MAX_RADIUS_KM
 from aangan.notifications.bulk import send_bulk_notifications
@@ -41,37 +50,49 @@ def build_within_radius_condition(job: Job) -> ColumnElement[bool]:
     return is_in_ranges & (ProfessionalProfile.radius_km >= distance_km)
 
 
-def select_recipient_ids(job: Job) -> Select[UUID]:
-    user_id = ProfessionalProfile.user_id
-    is_alert = (Notification.user_id == user_id) & (Notification.kind == NotificationKind.JOB_ALERT)
-    midnight = datetime.combine(get_current_date_in_india(), time.min, INDIA_TIME_ZONE)
-    daily_alert_count = select(func.count()).where(is_alert, Notification.created_at >= midnight)
-    return (
-        select(user_id)
-        .join(ProfessionalProfile.user)
-        .where(
-            ProfessionalProfile.is_searchable,
-            ProfessionalProfile.has_job_alerts,
-            ProfessionalProfile.categories.contains([job.category]),
-            build_within_radius_condition(job),
-            build_not_hidden_condition(user_id, job.owner_id),
-            user_id.not_in(select(Application.professional_id).filter_by(job_id=job.id)),
-            user_id.not_in(select(JobInvitation.professional_id).filter_by(job_id=job.id)),
-            ~exists().where(is_alert, Notification.job_id == job.id),
-            daily_alert_count.scalar_subquery() < MAX_DAILY_ALERT_COUNT,
-        )
-        # Skips an account that is being deleted, and delays a deletion that starts later.
-        .with_for_update(read=True, key_share=True, skip_locked=True, of=User)
+async def find_candidate_ids(session: AsyncSession, job: Job) -> set[UUID]:
+    """Return the matching professionals without an application, invitation or alert for `job`."""
+    matching_ids = select(ProfessionalProfile.user_id).where(
+        ProfessionalProfile.is_searchable,
+        ProfessionalProfile.has_job_alerts,
+        ProfessionalProfile.categories.contains([job.category]),
+        build_within_radius_condition(job),
+        build_not_hidden_condition(ProfessionalProfile.user_id, job.owner_id),
     )
+    statement = except_(
+        matching_ids,
+        select(Application.professional_id).filter_by(job_id=job.id),
+        select(JobInvitation.professional_id).filter_by(job_id=job.id),
+        select(Notification.user_id).filter_by(job_id=job.id, kind=NotificationKind.JOB_ALERT),
+    )
+    return set(await session.scalars(statement))
+
+
+async def find_ids_at_daily_limit(session: AsyncSession, user_ids: set[UUID]) -> set[UUID]:
+    midnight = datetime.combine(get_current_date_in_india(), time.min, INDIA_TIME_ZONE)
+    statement = (
+        select(Notification.user_id)
+        .where(
+            Notification.user_id == any_(literal(list(user_ids), ARRAY(Uuid))),
+            Notification.kind == NotificationKind.JOB_ALERT,
+            Notification.created_at >= midnight,
+        )
+        .group_by(Notification.user_id)
+        .having(func.count() >= MAX_DAILY_ALERT_COUNT)
+    )
+    return set(await session.scalars(statement))
 
 
 async def send_alert_batch(session: AsyncSession, job: Job) -> None:
-    """Alert the next recipients of a locked job. The job stays pending while more may remain."""
+    """Alert the next recipients of a locked job. The job stays pending while more remain."""
     if job.effective_status != JobStatus.OPEN:
         job.is_alert_pending = False
         return
     # Concurrent batches for different jobs could together exceed MAX_DAILY_ALERT_COUNT.
     await acquire_advisory_lock(session, "job_alerts")
-    user_ids = list(await session.scalars(select_recipient_ids(job).limit(ALERT_BATCH_SIZE)))
-    await send_bulk_notifications(session, user_ids, NotificationKind.JOB_ALERT, job.id)
-    job.is_alert_pending = len(user_ids) == ALERT_BATCH_SIZE
+    candidate_ids = await find_candidate_ids(session, job)
+    user_ids = list(candidate_ids - await find_ids_at_daily_limit(session, candidate_ids))
+    await send_bulk_notifications(
+        session, user_ids[:ALERT_BATCH_SIZE], NotificationKind.JOB_ALERT, job.id
+    )
+    job.is_alert_pending = len(user_ids) > ALERT_BATCH_SIZE

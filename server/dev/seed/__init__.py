@@ -2,7 +2,6 @@
 
 import random
 from itertools import count
-from uuid import uuid4
 
 from sqlalchemy import NullPool, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,8 +11,6 @@ from aangan.auth.phone import compute_keyed_hash
 from aangan.auth.sessions import get_or_create_user
 from aangan.database import create_engine, create_session_factory
 from aangan.geo.schemas import IndianLocation
-from aangan.jobs.schemas import JobCreateRequest
-from aangan.jobs.service import create_job
 from aangan.models import KycStatus, Language, Role, User
 from aangan.professionals.schemas import ProfileRequest
 from aangan.professionals.service import update_profile
@@ -23,7 +20,9 @@ from aangan.users.service import complete_onboarding
 from dev.kyc.provider import SAMPLE_ID_LAST4
 from dev.seed.cities import CITIES, City
 from dev.seed.conversations import ConversationSeeder
+from dev.seed.hires import create_ended_hire, create_running_hire
 from dev.seed.job_templates import APPLICATION_NOTES, JOB_TEMPLATES, JobTemplate
+from dev.seed.jobs import create_template_job
 
 PROFESSIONALS_PER_CATEGORY = 3
 JOBS_PER_HOMEOWNER = 3
@@ -57,6 +56,9 @@ class CitySeeder:
                 template = JOB_TEMPLATES[job_index % len(JOB_TEMPLATES)]
                 # The first professional of each category has applied to nothing.
                 await self.post_job(homeowner, template, professionals[template.category][1:])
+        users = self.users_by_number
+        await create_ended_hire(self.session, homeowner=users[3], professional=users[103])
+        await create_running_hire(self.session, homeowner=users[2], professional=users[103])
 
     async def create_user(self, user_number: int, role: Role, display_name: str) -> User:
         phone_number = f"{self.city.phone_prefix}{user_number:03}"
@@ -102,16 +104,9 @@ class CitySeeder:
         return user
 
     async def post_job(self, owner: User, template: JobTemplate, applicants: list[User]) -> None:
-        request = JobCreateRequest(
-            **template._asdict(),
-            id=uuid4(),
-            location=owner.location,
-            area_label=owner.area_label,
-            address_line=owner.address_line,
-        )
-        await create_job(self.session, owner, request)
+        job_id = await create_template_job(self.session, owner, template)
         for applicant, note in zip(applicants, APPLICATION_NOTES, strict=True):
-            await create_application(self.session, applicant, request.id, note)
+            await create_application(self.session, applicant, job_id, note)
 
 
 async def seed_database(settings: Settings) -> None:

@@ -65,8 +65,8 @@ async def lock_agreement(
 
 async def find_sent_agreement(session: AsyncSession, application_id: UUID) -> Agreement | None:
     return await session.scalar(
-        select(Agreement).where(
-            Agreement.application_id == application_id, Agreement.status == AgreementStatus.SENT
+        select_agreements(Agreement.application_id == application_id).where(
+            Agreement.status == AgreementStatus.SENT
         )
     )
 

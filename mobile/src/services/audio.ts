@@ -6,6 +6,7 @@ import {
   useAudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useImperativeHandle, type ComponentType, type Ref } from 'react';
 
 import type { LocalFile } from '@/lib/media';
@@ -54,7 +55,10 @@ const VOICE_OPTIONS: RecordingOptions = {
   bitRate: 32_000,
 };
 
+let isRecordingMode = false;
+
 function setRecordingMode(allowsRecording: boolean): Promise<void> {
+  isRecordingMode = allowsRecording;
   return setAudioModeAsync({
     allowsRecording,
     playsInSilentMode: true,
@@ -64,6 +68,8 @@ function setRecordingMode(allowsRecording: boolean): Promise<void> {
 
 function Recorder({ ref }: RecorderProps): null {
   const recorder = useAudioRecorder(VOICE_OPTIONS);
+  // The recorder pauses when the screen turns off.
+  useKeepAwake();
   useEffect(() => () => void setRecordingMode(false), []);
   useImperativeHandle(ref, () => ({
     async startRecording() {
@@ -83,7 +89,8 @@ function Recorder({ ref }: RecorderProps): null {
 }
 
 function createPlayer(uri: string, { onStatus, onEnd }: PlaybackListeners): Player {
-  void setRecordingMode(false);
+  // Enables playback in silent mode. Leaving the recording mode would stop a recording on iOS.
+  void setRecordingMode(isRecordingMode);
   const player = createAudioPlayer(uri, { updateInterval: 200 });
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
     if (status.didJustFinish || status.error) onEnd(Boolean(status.error));

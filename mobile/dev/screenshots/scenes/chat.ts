@@ -1,6 +1,14 @@
+import type { Page } from 'playwright-core';
+
 import { createAuthHeaders, unwrapResponse } from '@/api/client';
 
 import type { Scene, SceneContext, SceneControls } from '../scene';
+
+async function scrollToButton(page: Page, name: string): Promise<void> {
+  await page
+    .getByRole('button', { name, exact: true })
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
 
 export async function createScenes({
   apiUrl,
@@ -30,23 +38,24 @@ export async function createScenes({
     { name: 'chats-empty', path: 'chats', account: professional },
     { name: 'chat' },
     {
-      name: 'chat-media',
-      interact: ({ page, t }) =>
-        page
-          .getByRole('button', { name: t('voice.play'), exact: true })
-          .evaluate((element) => element.scrollIntoView({ block: 'end' })),
+      name: 'chat-voice-note',
+      interact: ({ page, t }) => scrollToButton(page, t('voice.play')),
     },
     {
       name: 'chat-video',
-      interact: ({ page, t }) =>
-        page
-          .getByRole('button', { name: t('messageTypes.video'), exact: true })
-          .evaluate((element) => element.scrollIntoView({ block: 'center' })),
+      interact: ({ page, t }) => scrollToButton(page, t('messageTypes.video')),
     },
     { name: 'chat-professional', account: applicant },
     { name: 'chat-attach', interact: ({ t, pressButton }) => pressButton(t('chat.attach')) },
     { name: 'chat-attachment-preview', interact: pickPhoto },
     { name: 'chat-photo', interact: ({ t, pressButton }) => pressButton(t('messageTypes.image')) },
+    {
+      name: 'chat-photo-zoomed',
+      async interact({ page, t, pressButton }) {
+        await pressButton(t('messageTypes.image'));
+        await page.getByAltText(t('messageTypes.image')).dblclick();
+      },
+    },
     {
       name: 'chat-recording',
       async interact({ page, t, pressButton }) {

@@ -1,17 +1,22 @@
 """Converts exceptions to the API's error body."""
 
+import logging
 from http import HTTPStatus
 
+from asgi_correlation_id import correlation_id
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from aangan.errors import ApiError, ErrorCode, InvalidInputError
+from aangan.resource_errors import RESOURCE_ERROR_TYPES, convert_resource_error
 from aangan.schemas.base import Schema
 
 # Each invalid list item is one error, so an unlimited report can be 80 times the request's size.
 MAX_REPORTED_ERRORS = 50
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(Schema):
@@ -49,7 +54,18 @@ def convert_http_exception(exception: HTTPException) -> ApiError:
     return error
 
 
+async def handle_resource_error(_: Request, exception: Exception) -> JSONResponse:
+    error = convert_resource_error(exception)
+    if error is None:
+        raise exception
+    logger.error(error.message, exc_info=exception)
+    return build_error_response(error)
+
+
 def register_error_handlers(app: FastAPI) -> None:
+    for error_type in RESOURCE_ERROR_TYPES:
+        app.add_exception_handler(error_type, handle_resource_error)
+
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
         return build_error_response(error)
@@ -65,4 +81,8 @@ def register_error_handlers(app: FastAPI) -> None:
     # Starlette re-raises the exception after this handler, so the server still logs it.
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
-        return build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "Internal server error"))
+        error = ApiError(ErrorCode.INTERNAL_ERROR, "Internal server error")
+        # This response bypasses the middleware that adds the header to all others.
+        if request_id := correlation_id.get():
+            error.headers["X-Request-ID"] = request_id
+        return build_error_response(error)

@@ -1,5 +1,8 @@
 """Re-encodes images as upright JPEG files without metadata."""
 
+from io import BytesIO
+from pathlib import Path
+
 from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
@@ -30,7 +33,7 @@ def process_image(files: MediaFiles) -> MediaProperties:
         raise UnsupportedMediaError(
             f"file must be a complete image in one of: {', '.join(INPUT_FORMATS)}"
         ) from error
-    image.save(files.content_path, "JPEG", quality=IMAGE_QUALITY, icc_profile=icc_profile)
+    save_jpeg(image, files.content_path, IMAGE_QUALITY, icc_profile)
     save_thumbnail(image, files, icc_profile)
     return MediaProperties(JPEG, image.width, image.height)
 
@@ -56,4 +59,11 @@ def downscale_image(image: Image.Image, max_side_length: int) -> Image.Image:
 
 def save_thumbnail(image: Image.Image, files: MediaFiles, icc_profile: bytes | None = None) -> None:
     thumbnail = downscale_image(image, MAX_THUMBNAIL_SIDE_LENGTH)
-    thumbnail.save(files.thumbnail_path, "JPEG", quality=THUMBNAIL_QUALITY, icc_profile=icc_profile)
+    save_jpeg(thumbnail, files.thumbnail_path, THUMBNAIL_QUALITY, icc_profile)
+
+
+def save_jpeg(image: Image.Image, path: Path, quality: int, icc_profile: bytes | None) -> None:
+    # Given a path, Pillow ignores a partial write to a full disk and leaves a truncated file.
+    output = BytesIO()
+    image.save(output, "JPEG", quality=quality, icc_profile=icc_profile)
+    path.write_bytes(output.getbuffer())

@@ -20,6 +20,7 @@ from aangan.media.formats import (
 from aangan.media.images import save_thumbnail
 from aangan.media.limits import UnsupportedMediaError, check_audio_duration, check_pixel_count
 from aangan.media.storage import MediaFiles
+from aangan.resource_errors import is_disk_full_error
 
 # Excludes playlist demuxers, which would open the files and URLs that an upload names.
 INPUT_OPTIONS = {"format_whitelist": ",".join(AUDIO_FORMATS)}
@@ -31,6 +32,8 @@ def open_recording(path: Path) -> Iterator[InputContainer]:
         with av.open(str(path), "r", container_options=INPUT_OPTIONS) as container:
             yield container
     except (av.FFmpegError, ValueError) as error:
+        if is_disk_full_error(error):
+            raise
         raise UnsupportedMediaError(
             "file must be a complete recording in a supported format"
         ) from error

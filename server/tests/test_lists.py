@@ -71,6 +71,7 @@ def build_application(job_id, professional_id):
 def build_draft(homeowner, application):
     return Agreement(
         application_id=application.id,
+        hire_id=application.id,
         job_id=application.job_id,
         homeowner_id=UUID(homeowner.user_id),
         professional_id=application.professional_id,

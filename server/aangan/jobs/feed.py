@@ -3,7 +3,7 @@
 from functools import cache
 from typing import NamedTuple
 
-from sqlalchemy import Uuid, any_, bindparam, exists, literal_column, select
+from sqlalchemy import Uuid, any_, bindparam, literal_column, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
@@ -11,7 +11,7 @@ from sqlalchemy.orm import defer
 from aangan.blocks.queries import build_not_hidden_condition
 from aangan.clock import get_current_time
 from aangan.geo.search import RingStatement, build_ring_statement, find_nearby
-from aangan.jobs.clashes import build_job_clash_condition, build_week_entry_condition
+from aangan.jobs.clashes import build_job_fits_condition
 from aangan.jobs.schemas import JobFeedQuery
 from aangan.models import Application, ApplicationStatus, Job, PayPeriod, ProfessionalProfile, User
 from aangan.models.base import Point
@@ -55,8 +55,7 @@ def build_feed_statement(
         conditions.append(Job.pay_period == bindparam("pay_period"))
         conditions.append(Job.budget_max >= bindparam("min_pay"))
     if has_week_filter:
-        is_week_entry = build_week_entry_condition(bindparam("viewer_id"))
-        conditions.append(~exists().where(is_week_entry, build_job_clash_condition()))
+        conditions.append(build_job_fits_condition(bindparam("viewer_id")))
     return build_ring_statement(Job, Job.id, lambda _: conditions)
 
 

@@ -1,14 +1,10 @@
 """Lists the caller's own week. No query here can return another professional's entries."""
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.agreements.queries import select_agreements
-from aangan.jobs.clashes import (
-    build_job_clash_condition,
-    build_overlap_condition,
-    build_week_entry_condition,
-)
+from aangan.jobs.clashes import build_overlap_condition, build_week_entry_condition
 from aangan.models import Agreement, Job, User
 
 
@@ -20,8 +16,13 @@ async def list_week_agreements(
 
 
 async def list_job_clashes(session: AsyncSession, professional: User, job: Job) -> list[Agreement]:
-    has_clash = exists().where(Job.id == job.id, build_job_clash_condition()).correlate(Agreement)
-    return await list_week_agreements(session, professional, has_clash)
+    job_minutes = select(Job.week_minutes).filter_by(id=job.id)
+    return await list_week_agreements(
+        session,
+        professional,
+        ~Agreement.is_single_visit,
+        build_overlap_condition(Agreement.week_minutes, job_minutes.scalar_subquery()),
+    )
 
 
 async def list_offer_clashes(
@@ -33,7 +34,7 @@ async def list_offer_clashes(
         professional,
         Agreement.hire_id != offer.hire_id,
         build_common_date_condition(offer),
-        build_overlap_condition(offer_minutes.scalar_subquery()),
+        build_overlap_condition(Agreement.week_minutes, offer_minutes.scalar_subquery()),
     )
 
 

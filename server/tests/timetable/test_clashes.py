@@ -64,6 +64,7 @@ async def test_visit_causes_no_weekly_clash(homeowner, professional, job, applic
     offer = await create_offer(homeowner, professional)
 
     assert await list_clash_ids(professional, "jobs", job) == []
+    assert job["id"] in await list_ids(professional, "/jobs", fitsMyWeek=True)
     assert await list_clash_ids(professional, "agreements", offer) == []
 
 

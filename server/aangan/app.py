@@ -16,7 +16,7 @@ from aangan.chat.frames import build_frame_schemas
 from aangan.chat.router import router as chat_router
 from aangan.chat.socket_router import router as socket_router
 from aangan.context import AppContext
-from aangan.database import create_engine, create_session_factory
+from aangan.database import QUERY_TIMEOUT_ARGUMENTS, create_engine, create_session_factory
 from aangan.error_handlers import ErrorResponse, register_error_handlers
 from aangan.health.router import router as health_router
 from aangan.hiring.router import router as hiring_router
@@ -70,7 +70,12 @@ class AanganApi(FastAPI):
 
 
 def create_app(settings: Settings, providers: Providers) -> FastAPI:
-    engine = create_engine(settings.database_url, pool_size=DATABASE_POOL_SIZE, max_overflow=0)
+    engine = create_engine(
+        settings.database_url,
+        pool_size=DATABASE_POOL_SIZE,
+        max_overflow=0,
+        connect_args=QUERY_TIMEOUT_ARGUMENTS,
+    )
     context = AppContext(settings, providers, create_session_factory(engine))
     dispatcher = EventDispatcher(context)
 

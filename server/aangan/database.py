@@ -22,6 +22,8 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.pool import ConnectionPoolEntry
 
 CONNECT_TIMEOUT_SECONDS = 10
+# Without it, a query to a host that has vanished holds its connection for about 15 minutes.
+QUERY_TIMEOUT_ARGUMENTS = {"command_timeout": 30}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 

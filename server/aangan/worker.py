@@ -10,7 +10,7 @@ from sqlalchemy import NullPool
 from aangan.agreements.tasks import end_overdue_agreements
 from aangan.auth.tasks import delete_stale_otp_records
 from aangan.context import AppContext
-from aangan.database import create_engine, create_session_factory
+from aangan.database import QUERY_TIMEOUT_ARGUMENTS, create_engine, create_session_factory
 from aangan.hiring.tasks import expire_jobs
 from aangan.jobs.tasks import send_expiry_reminders, send_job_alerts
 from aangan.kyc.tasks import delete_stale_kyc_rejections, poll_pending_kyc_attempts
@@ -40,7 +40,9 @@ TASK_INTERVALS: dict[TaskFunction, timedelta] = {
 
 def create_worker(settings: Settings, providers: Providers) -> Celery:
     # Each task runs in a new event loop, and asyncpg connections cannot move between loops.
-    engine = create_engine(settings.database_url, poolclass=NullPool)
+    engine = create_engine(
+        settings.database_url, poolclass=NullPool, connect_args=QUERY_TIMEOUT_ARGUMENTS
+    )
     context = AppContext(settings, providers, create_session_factory(engine))
     worker = Celery("aangan", broker=settings.broker_url)
     worker.conf.task_ignore_result = True

@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from aangan.i18n import list_translated_languages, load_catalog
+from aangan.i18n import load_catalog
 from aangan.models import Language
 
 
@@ -10,6 +10,6 @@ def list_placeholders(language):
     return {key: set(re.findall("{.*?}", text)) for key, text in load_catalog(language).items()}
 
 
-@pytest.mark.parametrize("language", list_translated_languages())
+@pytest.mark.parametrize("language", Language)
 def test_catalog_has_keys_and_placeholders_of_english(language):
     assert list_placeholders(language) == list_placeholders(Language.ENGLISH)

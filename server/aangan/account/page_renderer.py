@@ -10,7 +10,7 @@ from fastapi.responses import HTMLResponse
 
 from aangan.dependencies import Context
 from aangan.errors import ApiError, RateLimitError
-from aangan.i18n import get_text_direction, list_translated_languages, translate_text
+from aangan.i18n import get_text_direction, translate_text
 from aangan.models import Language
 from aangan.pages import create_template_environment
 
@@ -39,8 +39,7 @@ class PageRenderer:
             language=self.language,
             direction=get_text_direction(self.language),
             language_names={
-                language: translate_text(language, "language_name")
-                for language in list_translated_languages()
+                language: translate_text(language, "language_name") for language in Language
             },
             translate_text=partial(translate_text, self.language),
             page_path=PAGE_PATH,

@@ -13,19 +13,12 @@ RIGHT_TO_LEFT_LANGUAGES = (Language.KASHMIRI, Language.URDU)
 @cache
 def load_catalog(language: Language) -> dict[str, str]:
     path = LOCALE_DIRECTORY / f"{language}.json"
-    if not path.exists():
-        return load_catalog(Language.ENGLISH)
     catalog: dict[str, str] = json.loads(path.read_text(encoding="utf-8"))
     return catalog
 
 
 def translate_text(language: Language, key: str, **parameters: object) -> str:
     return load_catalog(language)[key].format(**parameters)
-
-
-@cache
-def list_translated_languages() -> list[Language]:
-    return sorted(Language(path.stem) for path in LOCALE_DIRECTORY.glob("*.json"))
 
 
 def get_text_direction(language: Language) -> str:

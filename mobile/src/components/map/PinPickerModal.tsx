@@ -39,7 +39,7 @@ function PinGuidance({ assessment }: { assessment: PinAssessment }): ReactNode {
         <Text variant="bodyStrong">
           {distance > 1
             ? t('map.picker.distanceFrom', { distance, place })
-            : t('map.picker.near', { place })}
+            : t('common.nearPlace', { place })}
         </Text>
         <Text variant="caption" color="muted">
           {t('map.picker.hint')}

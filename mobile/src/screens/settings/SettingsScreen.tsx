@@ -7,7 +7,6 @@ import { ErrorNotice } from '@/components/ErrorNotice';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Card } from '@/components/ui/Card';
 import { PageHeading, Section } from '@/components/ui/Headings';
-import { Stack } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useExportAccount } from '@/hooks/use-account';
@@ -18,6 +17,7 @@ import type { TabScreenProps } from '@/navigation/types';
 import { GrievanceRow } from './GrievanceRow';
 import { IdentityCard } from './IdentityCard';
 import { LanguageRow } from './LanguageRow';
+import { MapCredits } from './MapCredits';
 import { ProfessionalRows } from './ProfessionalRows';
 import { ThemeRow } from './ThemeRow';
 
@@ -105,14 +105,10 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
           isDestructive: true,
         }}
       />
-      <Stack>
-        <Text variant="caption" color="muted" isCentered>
-          {t('settings.version', { version: Constants.expoConfig?.version })}
-        </Text>
-        <Text variant="caption" color="muted" isCentered>
-          {t('settings.placeCredit')}
-        </Text>
-      </Stack>
+      <MapCredits />
+      <Text variant="caption" color="muted" isCentered>
+        {t('settings.version', { version: Constants.expoConfig?.version })}
+      </Text>
     </ScrollBody>
   );
 }

@@ -7,6 +7,7 @@ import { createFakeMediaPicker } from '@dev/stand-ins/media-picker';
 import { enterText, pressButton, restartApp } from '@tests/support/app';
 import { chooseAttachment } from '@tests/support/chat';
 import { PHOTO, VIDEO } from '@tests/support/files';
+import { moveMap } from '@tests/support/map';
 import { renderChat } from '@tests/support/memory-chat';
 
 const VOICE_NOTE = { kind: 'audio', fileName: 'audio.m4a', bytes: 4000, durationMs: 12_000 };
@@ -186,4 +187,25 @@ it.each([
   await pressButton('Open settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+it('shares a pin that is chosen on the map', async () => {
+  const location = { lat: 26.85, lng: 80.95 };
+  const { server } = await renderChat();
+
+  await chooseAttachment('Choose on the map');
+  await moveMap(location, 15);
+  await pressButton('Use this place');
+
+  await waitFor(() => expect(server.messages).toMatchObject([{ location }]));
+});
+
+it('opens a shared location on the map', async () => {
+  await renderChat();
+  await chooseAttachment('Location');
+  await pressButton('Share location');
+
+  await pressButton(/Near .+, Bengaluru/);
+
+  expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeVisible();
 });

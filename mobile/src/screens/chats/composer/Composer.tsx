@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput } from 'react-native';
 
 import type { ConversationResponse } from '@/api/schema';
+import { PinPickerModal } from '@/components/map/PinPickerModal';
 import { FieldError } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row, Stack } from '@/components/ui/Layout';
@@ -62,7 +63,7 @@ function TextComposer({
   const styles = useStyles();
   const { foreground } = useColors();
   const draft = useDraft(conversationId);
-  const { attachContent, isLocating } = useAttachmentActions(conversationId);
+  const { attachContent, isLocating, pinPicker } = useAttachmentActions(conversationId);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const closePanel = (): void => setIsPanelOpen(false);
   useCloseOnBack(isPanelOpen, closePanel);
@@ -113,6 +114,7 @@ function TextComposer({
           <RoundButton icon="send" label={t('chat.send')} onPress={draft.sendDraft} />
         )}
       </Row>
+      {pinPicker && <PinPickerModal {...pinPicker} />}
       {isPanelOpen && (
         <AttachmentPanel
           onSelect={(source) => {

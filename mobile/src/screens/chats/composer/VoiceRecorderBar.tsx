@@ -78,7 +78,7 @@ export function VoiceRecorderBar({ conversationId, onClose }: VoiceRecorderBarPr
           <Button
             variant="ghost"
             icon="stop-circle"
-            label={t('voice.stop')}
+            label={t('common.stop')}
             isDisabled={isTooShort}
             onPress={stopRecording}
           />

@@ -1,7 +1,8 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Location } from '@/api/schema';
+import { LocationMapModal } from '@/components/map/LocationMapModal';
 import { showToast } from '@/components/ui/ToastHost';
 import { useDownloadMedia } from '@/hooks/use-media';
 import { formatFileSize, getFileExtension } from '@/lib/media';
@@ -41,13 +42,24 @@ export function MessageAttachment({
 function LocationAttachment({ location }: { location: Location }): ReactNode {
   const { t } = useTranslation();
   const place = useMemo(() => findNearestPlace(location).label, [location]);
+  const [isMapVisible, setIsMapVisible] = useState(false);
   return (
-    <AttachmentCard
-      icon="map-pin"
-      tone="green"
-      title={t('messageTypes.location')}
-      subtitle={t('chat.nearPlace', { place })}
-    />
+    <>
+      <AttachmentCard
+        icon="map-pin"
+        tone="green"
+        title={t('messageTypes.location')}
+        subtitle={t('common.nearPlace', { place })}
+        onPress={() => setIsMapVisible(true)}
+      />
+      {isMapVisible && (
+        <LocationMapModal
+          location={location}
+          title={place}
+          onClose={() => setIsMapVisible(false)}
+        />
+      )}
+    </>
   );
 }
 

@@ -8,6 +8,7 @@ import { createDeviceServices } from '@/services/device-services';
 import type { Services } from '@/services/types';
 
 import { createBrowserServices } from './stand-ins/browser-services';
+import { BrowserDirection } from './stand-ins/BrowserDirection';
 import { createFakePushService } from './stand-ins/push';
 
 const apiPort = String(Constants.expoConfig?.extra?.apiPort);
@@ -20,9 +21,14 @@ function createPhoneServices(): Services {
   return isRunningInExpoGo() ? { ...services, push: createFakePushService() } : services;
 }
 
-const services =
-  Platform.OS === 'web'
-    ? createBrowserServices(`http://localhost:${apiPort}`)
-    : createPhoneServices();
-
-registerRootComponent(() => <App services={services} />);
+if (Platform.OS === 'web') {
+  const services = createBrowserServices(`http://localhost:${apiPort}`);
+  registerRootComponent(() => (
+    <BrowserDirection>
+      <App services={services} />
+    </BrowserDirection>
+  ));
+} else {
+  const services = createPhoneServices();
+  registerRootComponent(() => <App services={services} />);
+}

@@ -6,6 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { initializeI18n } from '@/i18n';
+import { isRightToLeft } from '@/i18n/catalogs';
+import { applyLayoutDirection } from '@/i18n/layout-direction';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { AuthProvider } from '@/providers/AuthProvider';
 import { QueryProvider } from '@/providers/QueryProvider';
@@ -30,7 +32,10 @@ async function loadStartupState(services: Services): Promise<StartupState> {
     useOnboardingStore.persist.rehydrate(),
     useChatStore.persist.rehydrate(),
   ]);
-  await initializeI18n(usePreferencesStore.getState().language);
+  const { language } = usePreferencesStore.getState();
+  await initializeI18n(language);
+  // A phone's own direction can differ from the language's. A failure must not block the start.
+  void applyLayoutDirection(services.layoutDirection, isRightToLeft(language));
   return { token };
 }
 

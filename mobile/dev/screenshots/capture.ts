@@ -2,8 +2,8 @@ import { createInstance } from 'i18next';
 import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 
-import { CATALOG_LOADERS } from '@/i18n/catalogs';
-import type { AppLanguage } from '@/i18n/languages';
+import type { Language } from '@/api/schema';
+import { loadCatalog } from '@/i18n/catalogs';
 
 import type { Scene } from './scene';
 
@@ -72,7 +72,7 @@ export async function captureScene(
   const { apiUrl, language, colorScheme } = options;
   const t = await createInstance().init({
     lng: language,
-    resources: { [language]: { translation: CATALOG_LOADERS[language as AppLanguage]() } },
+    resources: { [language]: { translation: loadCatalog(language as Language) } },
     interpolation: { escapeValue: false },
   });
 

@@ -8,11 +8,13 @@ import { createFakeConnectivity } from './connectivity';
 import { FakeConsentView } from './ConsentViews';
 import { createFakeDocumentExport } from './document-export';
 import { createFakeFileService } from './files';
+import { createFakeLayoutDirection } from './layout-direction';
 import { createFakeLocationService } from './location';
 import { createFakeMapServices } from './map';
 import { createFakeMediaPicker } from './media-picker';
 import { createFakePushService } from './push';
 import { MemorySocketServer } from './socket-server';
+import { createFakeSpeechService } from './speech';
 import { TextDatePicker } from './TextDatePicker';
 import { createMemoryTokenStorage } from './token-storage';
 
@@ -24,11 +26,13 @@ export function createFakeServices(apiUrl: string, token: string | null = null):
     connectivity: createFakeConnectivity(),
     documentExport: createFakeDocumentExport(),
     files: createFakeFileService(),
+    layoutDirection: createFakeLayoutDirection(),
     location: createFakeLocationService(),
     map: createFakeMapServices(),
     mediaPicker: createFakeMediaPicker(),
     openSocket: new MemorySocketServer().openSocket,
     push: createFakePushService(),
+    speech: createFakeSpeechService(),
     tokenStorage: createMemoryTokenStorage(token),
     ConsentView: FakeConsentView,
     DatePicker: TextDatePicker,

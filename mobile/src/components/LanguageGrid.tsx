@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LANGUAGE_NAMES, type AppLanguage } from '@/i18n/languages';
+import type { Language } from '@/api/schema';
+import { LANGUAGE_NAMES } from '@/i18n/languages';
 import { usePreferencesStore } from '@/stores/preferences';
 import { SPACING } from '@/theme';
 
@@ -10,8 +11,8 @@ import { Selectable } from './ui/Selectable';
 import { Text } from './ui/Text';
 
 interface LanguageGridProps {
-  languages: readonly AppLanguage[];
-  onSelect: (language: AppLanguage) => void;
+  languages: readonly Language[];
+  onSelect: (language: Language) => void;
 }
 
 export function LanguageGrid({ languages, onSelect }: LanguageGridProps): ReactNode {

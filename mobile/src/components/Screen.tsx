@@ -40,7 +40,7 @@ export function Screen({ title, headerEnd, onBack, children }: ScreenProps): Rea
             title
           )}
         </Stack>
-        {headerEnd}
+        <Row>{headerEnd}</Row>
       </Row>
       <OfflineBanner />
       {children}

@@ -1,8 +1,7 @@
 import type english from './locales/en.json';
-import type map from './pending/map.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof english & typeof map };
+    resources: { translation: typeof english };
   }
 }

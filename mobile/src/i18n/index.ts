@@ -1,25 +1,19 @@
-// Hermes has no Intl.PluralRules.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/hi.js';
-import '@formatjs/intl-pluralrules/locale-data/ta.js';
+import './plural-rules';
 
-import { changeLanguage, use as registerPlugin, type BackendModule } from 'i18next';
+import { use as registerPlugin, type BackendModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { usePreferencesStore } from '@/stores/preferences';
+import type { Language } from '@/api/schema';
 
-import { CATALOG_LOADERS } from './catalogs';
-import type { AppLanguage } from './languages';
+import { loadCatalog } from './catalogs';
 
 const bundledCatalogBackend: BackendModule = {
   type: 'backend',
   init: () => undefined,
-  read: (language, _namespace, callback) =>
-    callback(null, CATALOG_LOADERS[language as AppLanguage]()),
+  read: (language, _namespace, callback) => callback(null, loadCatalog(language as Language)),
 };
 
-export async function initializeI18n(language: AppLanguage): Promise<void> {
+export async function initializeI18n(language: Language): Promise<void> {
   await registerPlugin(bundledCatalogBackend)
     .use(initReactI18next)
     .init({
@@ -30,9 +24,4 @@ export async function initializeI18n(language: AppLanguage): Promise<void> {
       interpolation: { escapeValue: false },
       react: { useSuspense: false },
     });
-}
-
-export async function selectLanguage(language: AppLanguage): Promise<void> {
-  usePreferencesStore.setState({ language });
-  await changeLanguage(language);
 }

@@ -35,11 +35,7 @@ export const LANGUAGE_NAMES: Record<Language, LanguageNames> = {
 
 export const LANGUAGES = getKeys(LANGUAGE_NAMES);
 
-/** The languages into which the interface is translated. */
-export const APP_LANGUAGES = ['hi', 'ta', 'en'] as const satisfies Language[];
-export type AppLanguage = (typeof APP_LANGUAGES)[number];
-
-export function getDeviceLanguage(): AppLanguage {
+export function getDeviceLanguage(): Language {
   const deviceLanguageCode = getLocales()[0]?.languageCode;
-  return APP_LANGUAGES.find((language) => language === deviceLanguageCode) ?? 'en';
+  return LANGUAGES.find((language) => language === deviceLanguageCode) ?? 'en';
 }

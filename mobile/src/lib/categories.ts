@@ -44,6 +44,12 @@ export function formatSkill(skill: string, translate: TFunction = t): string {
   return skillCode ? translate(`skills.${skillCode}`) : skill;
 }
 
+export function formatSkills(skills: string[], translate: TFunction = t): string {
+  return skills
+    .map((skill) => formatSkill(skill, translate))
+    .join(translate('common.listSeparator'));
+}
+
 export function formatCategories(categories: Category[]): string {
   return categories.map((category) => t(`categories.${category}`)).join(t('common.listSeparator'));
 }

@@ -6,11 +6,13 @@ import type { ConsentViewProps } from './ConsentView';
 import type { DatePickerProps } from './DatePicker';
 import type { DocumentExportService } from './document-export';
 import type { FileService } from './files';
+import type { LayoutDirectionService } from './layout-direction';
 import type { LocationService } from './location';
 import type { MapServices } from './map';
 import type { MediaPicker } from './media-picker';
 import type { PushService } from './push';
 import type { OpenSocket } from './socket';
+import type { SpeechService } from './speech';
 import type { TokenStorage } from './token-storage';
 import type { VideoPlayerProps } from './VideoPlayer';
 
@@ -21,11 +23,13 @@ export interface Services {
   connectivity: ConnectivityService;
   documentExport: DocumentExportService;
   files: FileService;
+  layoutDirection: LayoutDirectionService;
   location: LocationService;
   map: MapServices;
   mediaPicker: MediaPicker;
   openSocket: OpenSocket;
   push: PushService;
+  speech: SpeechService;
   tokenStorage: TokenStorage;
   ConsentView: ComponentType<ConsentViewProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Stack } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -25,9 +26,10 @@ export function Field({ label, hint, error, children }: PropsWithChildren<FieldP
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text variant="label" color="red" role="alert" aria-live="polite">
+    <Text variant="label" color="red" role="alert">
       {message}
     </Text>
   );

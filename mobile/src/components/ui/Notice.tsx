@@ -5,6 +5,7 @@ import { RADIUS, SPACING, useColors, type Tone } from '@/theme';
 
 import type { IconName } from './Icon';
 import { IconLine } from './IconLine';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   message: string;
@@ -14,11 +15,12 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'blue', icon = 'info' }: NoticeProps): ReactNode {
   const { tint } = useColors();
+  useAnnouncement(tone === 'red' || tone === 'amber' ? message : undefined);
   return (
     <View
       accessible
       role={tone === 'red' ? 'alert' : undefined}
-      aria-live="polite"
+
       style={[styles.notice, { backgroundColor: tint[tone] }]}
     >
       <IconLine icon={icon} text={message} color={tone} />

@@ -33,6 +33,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   // flexShrink lets text wrap inside a row instead of overflowing it.
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, maxWidth: '100%', textAlign: 'start' },
   centered: { textAlign: 'center' },
 });

@@ -29,7 +29,14 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error}>
-      <Row style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
+      <Row
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+          prefix !== undefined && styles.numeric,
+        ]}
+      >
         {prefix !== undefined && (
           <Text variant="button" color="secondary" style={styles.prefix}>
             {prefix}
@@ -60,6 +67,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.foreground.red },
+  // A number and its prefix read left to right in every language.
+  numeric: { direction: 'ltr' },
   prefix: { flexShrink: 0 },
   input: {
     flex: 1,

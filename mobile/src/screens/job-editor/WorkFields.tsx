@@ -10,7 +10,7 @@ import { FormField } from '@/components/ui/FormField';
 import { TextField } from '@/components/ui/TextField';
 import { filterSkillsByCategory, getUsualPayPeriod } from '@/lib/categories';
 
-import type { JobFormValues } from './job-form';
+import { suggestJobText, type JobFormValues } from './job-form';
 
 interface WorkFieldsProps {
   form: UseFormReturn<JobFormValues, unknown, JobUpdateRequest>;
@@ -26,9 +26,23 @@ export function WorkFields({ form, isCategoryLocked }: WorkFieldsProps): ReactNo
     ({ value }) => !isCategoryLocked || value === category,
   );
 
+  /** Also updates the title and description, unless the user has written their own. */
+  function changeWork(work: Pick<JobFormValues, 'category' | 'skills'>): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+    const previousSuggestion = suggestJobText(getValues());
+    setValue('category', work.category, options);
+    setValue('skills', work.skills, options);
+    for (const name of ['title', 'description'] as const) {
+      if (['', previousSuggestion[name]].includes(getValues(name)))
+        setValue(name, suggestJobText(work)[name], options);
+    }
+  }
+
   function changeCategory(newCategory: Category): void {
-    setValue('category', newCategory, { shouldDirty: true, shouldValidate: true });
-    setValue('skills', filterSkillsByCategory(getValues('skills'), newCategory));
+    changeWork({
+      category: newCategory,
+      skills: filterSkillsByCategory(getValues('skills'), newCategory),
+    });
     // Once an amount is typed, another pay period would change its meaning.
     if (!getValues('budgetMin') && !getValues('budgetMax'))
       setValue('payPeriod', getUsualPayPeriod(newCategory));
@@ -51,6 +65,7 @@ export function WorkFields({ form, isCategoryLocked }: WorkFieldsProps): ReactNo
         {(input) => (
           <SkillsField
             {...input}
+            onChange={(skills) => changeWork({ category, skills })}
             label={t('jobEditor.skills')}
             categories={category ? [category] : []}
           />

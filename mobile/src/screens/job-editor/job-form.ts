@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import type { Category, JobResponse, JobUpdateRequest, UserResponse } from '@/api/schema';
-import { CATEGORIES, getUsualPayPeriod } from '@/lib/categories';
+import { CATEGORIES, formatSkills, getUsualPayPeriod } from '@/lib/categories';
 import {
   areaSchema,
   createTextSchema,
@@ -68,5 +68,19 @@ export function convertJobToValues(job: JobResponse): JobFormValues {
     schedule: job.schedule,
     area: { areaLabel: job.areaLabel, location: job.location },
     addressLine: job.addressLine ?? '',
+  };
+}
+
+export function suggestJobText({
+  category,
+  skills,
+}: Pick<JobFormDefaults, 'category' | 'skills'>): Pick<JobFormValues, 'title' | 'description'> {
+  if (!category) return { title: '', description: '' };
+  const categoryName = t(`categories.${category}`);
+  return {
+    title: t('jobEditor.suggestedTitle', { category: categoryName }),
+    description: t('jobEditor.suggestedDescription', {
+      work: formatSkills(skills) || categoryName,
+    }),
   };
 }

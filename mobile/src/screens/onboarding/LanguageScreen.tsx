@@ -10,16 +10,17 @@ import { Button } from '@/components/ui/Button';
 import { PageHeading } from '@/components/ui/Headings';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { selectLanguage } from '@/i18n';
-import { APP_LANGUAGES } from '@/i18n/languages';
+import { useSelectLanguage } from '@/hooks/use-select-language';
+import { LANGUAGES } from '@/i18n/languages';
 import type { ScreenProps } from '@/navigation/types';
 
-const INDIAN_LANGUAGES = APP_LANGUAGES.filter((language) => language !== 'en');
+const INDIAN_LANGUAGES = LANGUAGES.filter((language) => language !== 'en');
 // Not translated: it is for users who cannot read the selected language.
 const CONTINUE_IN_ENGLISH = 'Continue in English';
 
 export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactNode {
   const { t, i18n } = useTranslation();
+  const selectLanguage = useSelectLanguage();
   const isEnglish = i18n.language === 'en';
 
   async function continueInEnglish(): Promise<void> {

@@ -1,19 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Language } from '@/api/schema';
 import { LanguageGrid } from '@/components/LanguageGrid';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { ListRow } from '@/components/ui/ListRow';
-import { selectLanguage } from '@/i18n';
-import { APP_LANGUAGES, LANGUAGE_NAMES, type AppLanguage } from '@/i18n/languages';
+import { useSelectLanguage } from '@/hooks/use-select-language';
+import { LANGUAGES, LANGUAGE_NAMES } from '@/i18n/languages';
 import { usePreferencesStore } from '@/stores/preferences';
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
+  const selectLanguage = useSelectLanguage();
   const language = usePreferencesStore((preferences) => preferences.language);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function changeLanguage(newLanguage: AppLanguage): void {
+  function changeLanguage(newLanguage: Language): void {
     setIsSheetVisible(false);
     void selectLanguage(newLanguage);
   }
@@ -31,7 +33,7 @@ export function LanguageRow(): ReactNode {
         title={t('onboarding.languageTitle')}
         onClose={() => setIsSheetVisible(false)}
       >
-        <LanguageGrid languages={APP_LANGUAGES} onSelect={changeLanguage} />
+        <LanguageGrid languages={LANGUAGES} onSelect={changeLanguage} />
       </BottomSheet>
     </>
   );

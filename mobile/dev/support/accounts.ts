@@ -1,5 +1,4 @@
 /** Creates accounts and records through the API of a dev server, for tests and screenshots. */
-import { addDays } from 'date-fns/addDays';
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { createApiClient, unwrapResponse, type ApiClient } from '@/api/client';
@@ -12,7 +11,9 @@ import type {
   Location,
   OnboardingRequest,
   ProfileRequest,
+  ReferenceTag,
 } from '@/api/schema';
+import { getDateInIndia, getTodayInIndia } from '@/lib/dates';
 
 export interface Account {
   id: string;
@@ -110,7 +111,7 @@ export async function sendOffer(
   overrides: Partial<AgreementTerms> = {},
 ): Promise<AgreementResponse> {
   const id = randomUUID();
-  const startDate = addDays(new Date(), 7).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  const startDate = getDateInIndia(7);
   const terms: AgreementTerms = {
     salary: 11000,
     payPeriod: 'month',
@@ -128,4 +129,22 @@ export async function sendOffer(
 
 export function acceptOffer({ api }: Account, id: string): Promise<AgreementResponse> {
   return unwrapResponse(api.POST('/agreements/{id}/accept', { params: { path: { id } } }));
+}
+
+export function endAgreement({ api }: Account, id: string): Promise<AgreementResponse> {
+  const body = { endDate: getTodayInIndia(), reason: 'moving' } as const;
+  return unwrapResponse(api.POST('/agreements/{id}/end', { params: { path: { id } }, body }));
+}
+
+export async function writeReference(
+  { api }: Account,
+  id: string,
+  tags: ReferenceTag[],
+): Promise<void> {
+  await unwrapResponse(
+    api.POST('/agreements/{id}/references', {
+      params: { path: { id } },
+      body: { tags, wouldWorkAgain: true },
+    }),
+  );
 }

@@ -20,7 +20,11 @@ export function AgreementButton({ application, ...buttonProps }: AgreementButton
     <Button
       {...buttonProps}
       icon="file-text"
-      label={agreement.status === 'accepted' ? t('agreement.view') : t('agreement.viewOffer')}
+      label={
+        ['accepted', 'ended'].includes(agreement.status)
+          ? t('agreement.view')
+          : t('agreement.viewOffer')
+      }
       onPress={() => navigation.navigate('Agreement', { agreementId: agreement.id })}
     />
   );

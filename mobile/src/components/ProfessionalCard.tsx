@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProfessionalResponse } from '@/api/schema';
 import { formatPay } from '@/lib/format-pay';
 
+import { ReputationSummary } from './ReputationSummary';
 import { VerificationPill } from './StatusPill';
 import { Card, type CardProps } from './ui/Card';
 import { IconLine } from './ui/IconLine';
@@ -57,6 +58,7 @@ export function ProfessionalCard({
           <IconLine icon="credit-card" text={formatPay(expectedPay, professional.payPeriod)} />
         )}
       </Stack>
+      <ReputationSummary reputation={professional.reputation} maxTagCount={3} />
       {children}
     </Card>
   );

@@ -24,6 +24,7 @@ const STATUS_TONES: Record<Status, Tone> = {
   accepted: 'green',
   rejected: 'red',
   declined: 'red',
+  ended: 'muted',
   draft: 'muted',
   closed: 'muted',
   expired: 'muted',

@@ -16,6 +16,7 @@ import type {
   AgreementTerms,
   ApplicationResponse,
   DeclineRequest,
+  EndRequest,
 } from '@/api/schema';
 import { useApi } from '@/providers/AuthProvider';
 
@@ -114,6 +115,13 @@ export function useDeclineAgreement(id: string): Mutation<AgreementResponse, Dec
   const api = useApi();
   return useHiringMutation('agreements', (body) =>
     unwrapResponse(api.POST('/agreements/{id}/decline', { params: { path: { id } }, body })),
+  );
+}
+
+export function useEndAgreement(id: string): Mutation<AgreementResponse, EndRequest> {
+  const api = useApi();
+  return useHiringMutation('agreements', (body) =>
+    unwrapResponse(api.POST('/agreements/{id}/end', { params: { path: { id } }, body })),
   );
 }
 

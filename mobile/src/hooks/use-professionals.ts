@@ -7,6 +7,7 @@ import type {
   ProfessionalResponse,
   ProfileRequest,
   ProfileResponse,
+  ProfileSettingsRequest,
 } from '@/api/schema';
 import { useApi } from '@/providers/AuthProvider';
 
@@ -57,5 +58,14 @@ export function useUpdateProfile(): Mutation<ProfileResponse, ProfileRequest> {
       queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
       invalidateHiringQueries(queryClient);
     },
+  });
+}
+
+export function useUpdateWorkPreferences(): Mutation<ProfileResponse, ProfileSettingsRequest> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => unwrapResponse(api.PATCH('/me/professional-profile', { body })),
+    onSuccess: (profile) => void queryClient.setQueryData(PROFILE_QUERY_KEY, profile),
   });
 }

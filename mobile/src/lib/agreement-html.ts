@@ -5,8 +5,8 @@ import type { TFunction } from 'i18next';
 import type { AgreementResponse, Role } from '@/api/schema';
 import { COLORS } from '@/theme/colors';
 
-import { describeTerms } from './agreements';
-import { formatTimestamp } from './dates';
+import { describeTerms, formatAddress } from './agreements';
+import { formatDate, formatTimestamp } from './dates';
 import { formatPartyName } from './parties';
 
 type GetText = (t: TFunction) => string;
@@ -17,6 +17,7 @@ const STYLE_SHEET = `
   @page { size: A4; margin: 16mm }
   body { margin: 0; color: ${foreground.default}; font: 10.5pt/1.5 sans-serif }
   h1 { margin: 0; color: ${foreground.blue}; font-size: 17pt }
+  h2 { margin: 12pt 0 4pt; font-size: 11pt; break-after: avoid }
   header { padding-bottom: 8pt; border-bottom: 2pt solid ${foreground.blue} }
   div { white-space: pre-wrap; overflow-wrap: anywhere }
   table { width: 100%; border-collapse: collapse; table-layout: fixed }
@@ -35,17 +36,25 @@ function renderText(translators: TFunction[], getText: GetText): string {
 }
 
 function listRows(agreement: AgreementResponse): [label: GetText, value: GetText][] {
-  const { terms, status, addressLine, areaLabel } = agreement;
+  const { terms, status, addressLine, endDate } = agreement;
   const rows: [GetText, GetText][] = [
     [(t) => t('jobEditor.title'), () => agreement.jobTitle],
     [(t) => t('agreement.version', { version: agreement.version }), (t) => t(`status.${status}`)],
   ];
-  if (addressLine !== null)
-    rows.push([(t) => t('job.address'), () => `${addressLine}\n${areaLabel}`]);
+  if (addressLine !== null) rows.push([(t) => t('job.address'), () => formatAddress(agreement)]);
   for (const [index, { name }] of describeTerms(terms).entries()) {
+    if (name === 'specialTerms') continue;
     rows.push([(t) => t(`terms.${name}`), (t) => describeTerms(terms, t)[index]!.text]);
   }
+  if (endDate !== null) rows.push([(t) => t('ending.lastDay'), (t) => formatDate(endDate, t)]);
   return rows;
+}
+
+/** Special terms take the full width, and can continue on the next page. */
+function renderSpecialTerms({ terms }: AgreementResponse, translators: TFunction[]): string {
+  if (!terms.specialTerms) return '';
+  return `<h2>${renderText(translators, (t) => t('terms.specialTerms'))}</h2>
+    ${renderText(translators, () => terms.specialTerms)}`;
 }
 
 function renderSignature(
@@ -76,6 +85,7 @@ export function buildAgreementHtml(agreement: AgreementResponse, translators: TF
     <style>${STYLE_SHEET}</style>
     <header><h1>${renderText(translators, (t) => t('agreement.title'))}</h1></header>
     <table>${rows.join('')}</table>
+    ${renderSpecialTerms(agreement, translators)}
     <table class="signatures"><tr>
       ${renderSignature(agreement, 'homeowner', translators)}
       ${renderSignature(agreement, 'professional', translators)}

@@ -2,9 +2,11 @@ import { t, type TFunction } from 'i18next';
 
 import type { AgreementResponse, AgreementStatus, AgreementTerms } from '@/api/schema';
 
+import { formatSkills } from './categories';
+import { getKeys } from './collections';
 import { formatDate } from './dates';
 import { formatPay } from './format-pay';
-import { formatWeekdays } from './schedule';
+import { formatShifts, formatWeekdays } from './schedule';
 
 export const CURRENT_AGREEMENT_STATUSES: AgreementStatus[] = ['draft', 'sent', 'accepted'];
 export const DECLINE_REASONS = ['pay_too_low', 'hours', 'too_far', 'other_job', 'other'] as const;
@@ -19,23 +21,52 @@ export interface TermLine {
 
 /** Returns the terms that apply, as text in reading order. `terms.<name>` is each one's label. */
 export function describeTerms(terms: AgreementTerms, translate: TFunction = t): TermLine[] {
-  const lines: TermLine[] = [
-    { name: 'salary', text: formatPay(terms.salary, terms.payPeriod, translate) },
-    { name: 'startDate', text: formatDate(terms.startDate, translate) },
-    { name: 'workingDays', text: formatWeekdays(terms.workingDays, translate) },
-    { name: 'dailyHours', text: translate('duration.hours', { count: terms.dailyHours }) },
-  ];
-  if (terms.payPeriod !== 'visit') {
-    lines.push(
-      { name: 'weeklyOffs', text: formatWeekdays(terms.weeklyOffs, translate) },
-      {
-        name: 'paidHolidaysPerYear',
-        text: translate('duration.days', { count: terms.paidHolidaysPerYear }),
-      },
-    );
-  }
-  if (terms.specialTerms) lines.push({ name: 'specialTerms', text: terms.specialTerms });
-  return lines;
+  const { duties = [], shifts = [], payDay, trialDays, noticeDays } = terms;
+  const isRecurring = terms.payPeriod !== 'visit';
+  const formatDays = (count: number): string => translate('duration.days', { count });
+  const texts = {
+    salary: formatPay(terms.salary, terms.payPeriod, translate),
+    payDay: payDay ? translate('agreement.dayOfMonth', { day: payDay }) : '',
+    startDate: formatDate(terms.startDate, translate),
+    duties: formatSkills(duties, translate),
+    workingDays: formatWeekdays(terms.workingDays, translate),
+    dailyHours: translate('duration.hours', { count: terms.dailyHours }),
+    shifts: formatShifts(shifts, translate),
+    weeklyOffs: isRecurring ? formatWeekdays(terms.weeklyOffs, translate) : '',
+    paidHolidaysPerYear: isRecurring ? formatDays(terms.paidHolidaysPerYear) : '',
+    trialDays: trialDays ? formatDays(trialDays) : '',
+    noticeDays: noticeDays ? formatDays(noticeDays) : '',
+    hasMeals: terms.hasMeals ? translate('common.yes') : '',
+    hasLodging: terms.hasLodging ? translate('common.yes') : '',
+    specialTerms: terms.specialTerms,
+  } satisfies Record<TermLine['name'], string>;
+  return getKeys(texts)
+    .map((name) => ({ name, text: texts[name] }))
+    .filter(({ text }) => text !== '');
+}
+
+/** Returns the terms that differ, added and removed ones included. */
+export function compareTerms(
+  previousTerms: AgreementTerms,
+  terms: AgreementTerms,
+): (TermLine & { previousText: string })[] {
+  const [previousLines, lines] = [describeTerms(previousTerms), describeTerms(terms)];
+  const findText = (termLines: TermLine[], name: string): string =>
+    termLines.find((line) => line.name === name)?.text ?? t('common.none');
+  return [...new Set([...lines, ...previousLines].map(({ name }) => name))]
+    .map((name) => ({
+      name,
+      previousText: findText(previousLines, name),
+      text: findText(lines, name),
+    }))
+    .filter(({ previousText, text }) => previousText !== text);
+}
+
+export function formatAddress({
+  addressLine,
+  areaLabel,
+}: Partial<Pick<AgreementResponse, 'addressLine' | 'areaLabel'>>): string {
+  return [addressLine, areaLabel].filter(Boolean).join('\n');
 }
 
 export function listWorkloadWarnings({

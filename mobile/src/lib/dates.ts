@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatISO } from 'date-fns/formatISO';
@@ -36,8 +37,13 @@ export function convertToIndiaTime(instant: Date): IndiaTime {
   };
 }
 
+/** Returns the date `dayOffset` days from today. */
+export function getDateInIndia(dayOffset: number): string {
+  return convertToIndiaTime(addDays(new Date(), dayOffset)).isoDate;
+}
+
 export function getTodayInIndia(): string {
-  return convertToIndiaTime(new Date()).isoDate;
+  return getDateInIndia(0);
 }
 
 /** Returns the date that a picker shows. `toISOString` gives the previous day before 05:30 IST. */

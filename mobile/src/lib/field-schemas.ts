@@ -2,7 +2,7 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import type { Location, PayPeriod, Schedule } from '@/api/schema';
+import type { Location, PayPeriod, Schedule, Shift } from '@/api/schema';
 
 import { formatRupees } from './format-pay';
 import { isInRange, LIMITS, type Range } from './limits';
@@ -51,10 +51,18 @@ export const rupeesSchema = optionalRupeesSchema.transform(
 
 export const payPeriodSchema = z.enum(PAY_PERIODS);
 
+function hasDuration({ startHour, endHour }: Shift): boolean {
+  return startHour !== endHour;
+}
+
+export const shiftsSchema = z
+  .custom<Shift[]>()
+  .refine((shifts) => shifts.every(hasDuration), { error: () => t('validation.emptyShift') });
+
 export const scheduleSchema = z
   .custom<Schedule>()
   .refine(({ days }) => days.length > 0, { error: () => t('validation.chooseDay') })
-  .refine(({ shifts }) => shifts.every((shift) => shift.startHour !== shift.endHour), {
+  .refine(({ shifts }) => shifts.every(hasDuration), {
     error: () => t('validation.emptyShift'),
   });
 

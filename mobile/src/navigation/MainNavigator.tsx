@@ -17,6 +17,7 @@ import {
   RepostJobScreen,
 } from '@/screens/job-editor/JobEditorScreens';
 import { KycScreen } from '@/screens/kyc/KycScreen';
+import { MyWeekScreen } from '@/screens/my-week/MyWeekScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import { ProfessionalProfileScreen } from '@/screens/professionals/ProfessionalProfileScreen';
 import { ProfessionalSearchScreen } from '@/screens/professionals/ProfessionalSearchScreen';
@@ -48,6 +49,7 @@ export function MainNavigator({ role }: { role: Role }): ReactNode {
       <StackScreen name="Chat" component={ChatScreen} />
       <StackScreen name="AttachmentPreview" component={AttachmentPreviewScreen} />
       <StackScreen name="MediaViewer" component={MediaViewerScreen} />
+      <StackScreen name="MyWeek" component={MyWeekScreen} />
       <StackScreen name="Kyc" component={KycScreen} />
       <StackScreen name="AccountDetails" component={AccountDetailsScreen} />
       <StackScreen name="PushSettings" component={PushSettingsScreen} />

@@ -25,6 +25,7 @@ export const LINKING: LinkingOptions<RootParamList> = {
       ProfessionalSearch: 'nearby/:category',
       ProfessionalProfile: 'professionals/:professionalId',
       ProfileEditor: 'profile',
+      MyWeek: 'week',
       Kyc: 'verify',
       AccountDetails: 'settings/details',
       PushSettings: 'settings/push',

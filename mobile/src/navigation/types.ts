@@ -36,6 +36,7 @@ export type RootParamList = {
   ProfessionalSearch: { category: Category; jobId?: string };
   ProfessionalProfile: { professionalId: string; jobId?: string };
   ProfileEditor: undefined;
+  MyWeek: undefined;
   Kyc: undefined;
   AccountDetails: undefined;
   PushSettings: undefined;

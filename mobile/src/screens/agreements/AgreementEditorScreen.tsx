@@ -30,7 +30,11 @@ export function AgreementEditorScreen({ route }: ScreenProps<'AgreementEditor'>)
   const { t } = useTranslation();
   const query = useOfferSource(route.params.applicationId);
   return (
-    <Screen title={t('applicants.offer')}>
+    <Screen
+      title={
+        query.data?.application.status === 'hired' ? t('amendment.start') : t('applicants.offer')
+      }
+    >
       <QueryView query={query}>{(source) => <OfferForm source={source} />}</QueryView>
     </Screen>
   );
@@ -115,7 +119,7 @@ function OfferForm({ source }: { source: OfferSource }): ReactNode {
           agreement={{ terms: previewTerms, jobTitle: job.title, homeowner: user, professional }}
         />
       ) : (
-        <TermsFields form={form} />
+        <TermsFields form={form} job={job} />
       )}
       <Button
         variant="outline"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AgreementResponse, PartyResponse } from '@/api/schema';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { describeTerms } from '@/lib/agreements';
+import { describeTerms, formatAddress } from '@/lib/agreements';
 import { ColorSchemeContext, createThemedStyles, RADIUS, SPACING } from '@/theme';
 
 import { SignatureBox } from './SignatureBox';
@@ -30,7 +30,7 @@ export function AgreementPaper({ agreement }: { agreement: PaperAgreement }): Re
 function PaperContent({ agreement }: { agreement: PaperAgreement }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const address = [agreement.addressLine, agreement.areaLabel].filter(Boolean).join('\n');
+  const address = formatAddress(agreement);
   return (
     <Stack gap="md" style={styles.paper}>
       <Stack>

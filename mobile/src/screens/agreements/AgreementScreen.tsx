@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AgreementResponse } from '@/api/schema';
+import type { AgreementResponse, UserResponse } from '@/api/schema';
 import { ActionButton } from '@/components/ActionButton';
+import { ClashNotice } from '@/components/ClashNotice';
+import { ListenButton } from '@/components/ListenButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { StatusPill } from '@/components/StatusPill';
 import { Card } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
@@ -16,24 +19,34 @@ import { useAgreement } from '@/hooks/use-agreements';
 import { useShareAgreement } from '@/hooks/use-share-agreement';
 import { useCurrentUser } from '@/hooks/use-user';
 import { formatDeclineReason } from '@/lib/agreements';
+import { formatDate } from '@/lib/dates';
 import { formatRupees } from '@/lib/format-pay';
+import { buildAgreementSpeech } from '@/lib/spoken-text';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AgreementLinks } from './AgreementLinks';
 import { AgreementPaper } from './AgreementPaper';
+import { AmendmentChanges } from './AmendmentChanges';
 import { HomeownerActions } from './HomeownerActions';
 import { ProfessionalActions } from './ProfessionalActions';
+import { ReferenceCard } from './ReferenceCard';
+import { SignedActions } from './SignedActions';
 
 export function AgreementScreen({ route }: ScreenProps<'Agreement'>): ReactNode {
   const { t } = useTranslation();
   const query = useAgreement(route.params.agreementId);
   const user = useCurrentUser();
   return (
-    <Screen title={t('agreement.title')}>
+    <Screen
+      title={t('agreement.title')}
+      headerEnd={query.data && <ListenButton text={buildAgreementSpeech(query.data)} />}
+    >
       <QueryView query={query}>
         {(agreement) => (
-          <ScrollBody key={agreement.id} footer={renderActions(agreement, user.id)}>
+          <ScrollBody key={agreement.id} footer={renderActions(agreement, user)}>
             <AgreementSummary agreement={agreement} />
+            {agreement.status === 'sent' && <OfferNotices agreement={agreement} />}
+            {isSigned(agreement) && <ReferenceCard agreementId={agreement.id} />}
             <AgreementPaper agreement={agreement} />
             {agreement.status !== 'draft' && <ShareButton agreement={agreement} />}
             <AgreementLinks agreement={agreement} />
@@ -44,13 +57,38 @@ export function AgreementScreen({ route }: ScreenProps<'Agreement'>): ReactNode 
   );
 }
 
-function renderActions(agreement: AgreementResponse, userId: string): ReactNode {
-  if (agreement.professional.id === userId)
+function isSigned({ status }: AgreementResponse): boolean {
+  return status === 'accepted' || status === 'ended';
+}
+
+function renderActions(agreement: AgreementResponse, user: UserResponse): ReactNode {
+  if (isSigned(agreement)) {
+    const canHire = agreement.homeowner.id === user.id && user.role === 'homeowner';
+    return (
+      (agreement.endDate === null || canHire) && (
+        <SignedActions agreement={agreement} canHire={canHire} />
+      )
+    );
+  }
+  if (agreement.professional.id === user.id)
     return agreement.status === 'sent' && <ProfessionalActions agreement={agreement} />;
   return (
     ['draft', 'sent', 'declined'].includes(agreement.status) && (
       <HomeownerActions agreement={agreement} />
     )
+  );
+}
+
+function OfferNotices({ agreement }: { agreement: AgreementResponse }): ReactNode {
+  const { id, applicationId, isAmendment, professional, terms } = agreement;
+  const isRecipient = useCurrentUser().id === professional.id;
+  return (
+    <>
+      {isRecipient && <ClashNotice resource="agreements" id={id} />}
+      {isAmendment && applicationId !== null && (
+        <AmendmentChanges applicationId={applicationId} terms={terms} />
+      )}
+    </>
   );
 }
 
@@ -69,7 +107,7 @@ function ShareButton({ agreement }: { agreement: AgreementResponse }): ReactNode
 
 function AgreementSummary({ agreement }: { agreement: AgreementResponse }): ReactNode {
   const { t } = useTranslation();
-  const { status, version, terms } = agreement;
+  const { status, version, terms, endDate, endReason } = agreement;
   return (
     <Card>
       <Row canWrap justify="center">
@@ -88,6 +126,14 @@ function AgreementSummary({ agreement }: { agreement: AgreementResponse }): Reac
         <Notice tone="amber" icon="message-circle" message={formatDeclineReason(agreement)} />
       )}
       {status === 'superseded' && <Notice message={t('agreement.supersededNotice')} />}
+      {endDate !== null && endReason !== null && (
+        <FactRow
+          icon="calendar"
+          tone="amber"
+          label={t('ending.lastDay')}
+          text={`${formatDate(endDate)}\n${t(`endReasons.${endReason}`)}`}
+        />
+      )}
     </Card>
   );
 }

@@ -19,7 +19,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 const GROUPS = {
   current: { labelKey: 'groups.current', statuses: CURRENT_AGREEMENT_STATUSES },
-  past: { labelKey: 'groups.past', statuses: ['declined', 'withdrawn', 'superseded'] },
+  past: { labelKey: 'groups.past', statuses: ['ended', 'declined', 'withdrawn', 'superseded'] },
 } satisfies Record<string, StatusGroup<AgreementStatus>>;
 
 export function AgreementsScreen({ navigation }: ScreenProps<'Agreements'>): ReactNode {

@@ -56,7 +56,7 @@ export function HomeownerActions({ agreement }: { agreement: AgreementResponse }
           isCompact
           icon="edit-2"
           label={t('agreement.change')}
-          isDisabled={application && !isApplicationActive(application)}
+          isDisabled={application && !isApplicationActive(application) && !agreement.isAmendment}
           onPress={() => navigation.navigate('AgreementEditor', { applicationId })}
         />
       )}

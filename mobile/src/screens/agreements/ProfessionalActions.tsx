@@ -44,7 +44,7 @@ export function ProfessionalActions({ agreement }: { agreement: AgreementRespons
           }),
           confirmLabel: t('agreement.signConfirm'),
         }}
-        successMessage={t('job.stages.hired')}
+        successMessage={agreement.isAmendment ? t('status.accepted') : t('job.stages.hired')}
       />
       <Button
         variant="ghost"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { AgreementTerms } from '@/api/schema';
+import type { AgreementTerms, JobSummary } from '@/api/schema';
 import { DateField } from '@/components/fields/DateField';
 import { PayPeriodField, RupeesField } from '@/components/fields/PayFields';
 import { WeekdaysField } from '@/components/fields/WeekdaysField';
@@ -13,13 +13,15 @@ import { TextField } from '@/components/ui/TextField';
 import { listWorkloadWarnings } from '@/lib/agreements';
 import { LIMITS } from '@/lib/limits';
 
+import { MoreTermsFields } from './MoreTermsFields';
 import type { TermsFormValues } from './terms-form';
 
-export function TermsFields({
-  form,
-}: {
+interface TermsFieldsProps {
   form: UseFormReturn<TermsFormValues, unknown, AgreementTerms>;
-}): ReactNode {
+  job: JobSummary;
+}
+
+export function TermsFields({ form, job }: TermsFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
   const [payPeriod, workingDays, dailyHours, weeklyOffs] = useWatch({
@@ -108,6 +110,7 @@ export function TermsFields({
           />
         )}
       </FormField>
+      <MoreTermsFields form={form} job={job} isMonthly={payPeriod === 'month'} />
     </>
   );
 }

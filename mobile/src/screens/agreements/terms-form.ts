@@ -1,15 +1,29 @@
-import { addDays } from 'date-fns/addDays';
 import { t } from 'i18next';
 import { z } from 'zod';
 
 import type { AgreementTerms, ApplicationResponse } from '@/api/schema';
 import type { OfferSource } from '@/hooks/use-agreements';
-import { convertToIndiaTime, getTodayInIndia } from '@/lib/dates';
-import { createTextSchema, payPeriodSchema, rupeesSchema } from '@/lib/field-schemas';
+import { getDateInIndia, getTodayInIndia } from '@/lib/dates';
+import {
+  createTextSchema,
+  payPeriodSchema,
+  rupeesSchema,
+  shiftsSchema,
+  skillsSchema,
+} from '@/lib/field-schemas';
 import { LIMITS } from '@/lib/limits';
 import { calculateDailyHours, ISO_WEEKDAYS } from '@/lib/schedule';
 
 const DEFAULT_PAID_HOLIDAYS = 12;
+const UNSET_OPTIONAL_TERMS = {
+  duties: [],
+  shifts: [],
+  payDay: null,
+  trialDays: 0,
+  noticeDays: 0,
+  hasMeals: false,
+  hasLodging: false,
+};
 
 export const termsFormSchema = z
   .object({
@@ -23,10 +37,22 @@ export const termsFormSchema = z
       .string()
       .refine((date) => date >= getTodayInIndia(), { error: () => t('errors.start_date_in_past') }),
     specialTerms: createTextSchema(LIMITS.specialTermsLength),
+    duties: skillsSchema,
+    shifts: shiftsSchema,
+    payDay: z.number().nullable(),
+    trialDays: z.number(),
+    noticeDays: z.number(),
+    hasMeals: z.boolean(),
+    hasLodging: z.boolean(),
   })
-  .transform((terms): AgreementTerms =>
-    terms.payPeriod === 'visit' ? { ...terms, weeklyOffs: [], paidHolidaysPerYear: 0 } : terms,
-  );
+  .transform(removeHiddenTerms);
+
+/** Resets the terms that the editor hides for the chosen pay period. */
+function removeHiddenTerms(terms: AgreementTerms): AgreementTerms {
+  if (terms.payPeriod === 'month') return terms;
+  if (terms.payPeriod === 'hour') return { ...terms, payDay: null };
+  return { ...terms, payDay: null, weeklyOffs: [], paidHolidaysPerYear: 0 };
+}
 
 export type TermsFormValues = z.input<typeof termsFormSchema>;
 
@@ -40,12 +66,12 @@ function proposeTerms({ job, professional }: ApplicationResponse): AgreementTerm
     dailyHours: calculateDailyHours(job.schedule.shifts),
     weeklyOffs: ISO_WEEKDAYS.filter((day) => !job.schedule.days.includes(day)),
     paidHolidaysPerYear: DEFAULT_PAID_HOLIDAYS,
-    startDate: convertToIndiaTime(addDays(new Date(), 1)).isoDate,
+    startDate: getDateInIndia(1),
     specialTerms: '',
   };
 }
 
 export function createTermsValues({ application, baseAgreement }: OfferSource): TermsFormValues {
   const terms = baseAgreement?.terms ?? proposeTerms(application);
-  return { ...terms, salary: String(terms.salary) };
+  return { ...UNSET_OPTIONAL_TERMS, ...terms, salary: String(terms.salary) };
 }

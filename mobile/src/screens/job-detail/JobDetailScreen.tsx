@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { JobResponse } from '@/api/schema';
 import { CATEGORY_ICONS } from '@/components/category-icons';
+import { ClashNotice } from '@/components/ClashNotice';
 import { JobOwnerActions } from '@/components/JobOwnerActions';
+import { ListenButton } from '@/components/ListenButton';
 import { QueryView } from '@/components/QueryView';
+import { ReportButton } from '@/components/ReportButton';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SkillPills } from '@/components/SkillPills';
@@ -15,6 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { useApplication } from '@/hooks/use-applications';
 import { useJob } from '@/hooks/use-jobs';
 import { useCurrentUser } from '@/hooks/use-user';
+import { buildJobSpeech } from '@/lib/spoken-text';
 import type { ScreenProps } from '@/navigation/types';
 
 import { ApplicantFooter } from './ApplicantFooter';
@@ -27,7 +31,10 @@ export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactNode 
   const { t } = useTranslation();
   const query = useJob(route.params.jobId);
   return (
-    <Screen title={t('job.title')}>
+    <Screen
+      title={t('job.title')}
+      headerEnd={query.data && <ListenButton text={buildJobSpeech(query.data)} />}
+    >
       <QueryView query={query}>{(job) => <JobDetail job={job} />}</QueryView>
     </Screen>
   );
@@ -64,9 +71,13 @@ function JobDetail({ job }: { job: JobResponse }): ReactNode {
         <SkillPills skills={job.skills} />
       </Stack>
       {application && <ApplicationProgress application={application} />}
+      {user.role === 'professional' && job.status === 'open' && (
+        <ClashNotice resource="jobs" id={job.id} />
+      )}
       <JobTermsCard job={job} />
       <JobLocationCard job={job} />
       <JobOwnerCard job={job} />
+      <ReportButton label={t('report.job')} user={job.owner} jobId={job.id} />
     </ScrollBody>
   );
 }

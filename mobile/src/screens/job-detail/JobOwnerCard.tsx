@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { JobResponse } from '@/api/schema';
+import { ReputationSummary } from '@/components/ReputationSummary';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -22,6 +23,7 @@ export function JobOwnerCard({ job }: { job: JobResponse }): ReactNode {
           </Text>
         </Stack>
       </Row>
+      <ReputationSummary reputation={job.ownerReputation} />
     </Card>
   );
 }

@@ -34,7 +34,9 @@ export function FeedFilterBar({
   const categoryOptions = getCategoryOptions().sort(
     (a, b) => Number(isOwnCategory(b)) - Number(isOwnCategory(a)),
   );
-  const activeCount = [filters.minPay, filters.maxDistanceKm].filter(Boolean).length;
+  const activeCount = [filters.minPay, filters.maxDistanceKm, filters.fitsMyWeek].filter(
+    Boolean,
+  ).length;
 
   function applyFilters(sheetFilters: FeedFilters): void {
     setIsSheetVisible(false);

@@ -9,7 +9,9 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { SingleChoiceField } from '@/components/ui/ChoiceFields';
 import { FormField } from '@/components/ui/FormField';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { FeedFilters } from '@/hooks/use-jobs';
+import { useWeek } from '@/hooks/use-week';
 import { optionalRupeesSchema, payPeriodSchema } from '@/lib/field-schemas';
 
 const DISTANCES_KM = [1, 2, 3, 5, 10, 20];
@@ -19,6 +21,7 @@ const filterSchema = z
     minPay: optionalRupeesSchema,
     payPeriod: payPeriodSchema,
     maxDistanceKm: z.number().nullable(),
+    fitsMyWeek: z.boolean(),
   })
   .transform(({ payPeriod, ...filters }): FeedFilters =>
     filters.minPay ? { ...filters, payPeriod } : filters,
@@ -44,8 +47,10 @@ export function FeedFilterSheet({
       minPay: String(filters.minPay ?? ''),
       payPeriod: filters.payPeriod ?? 'month',
       maxDistanceKm: filters.maxDistanceKm ?? null,
+      fitsMyWeek: filters.fitsMyWeek ?? false,
     },
   });
+  const hasWork = Boolean(useWeek().data?.items.length);
   const distanceOptions = [...DISTANCES_KM.filter((distance) => distance < radiusKm), null].map(
     (value) => ({ value, label: t('common.distance', { distance: value ?? radiusKm }) }),
   );
@@ -61,6 +66,11 @@ export function FeedFilterSheet({
         </>
       }
     >
+      {hasWork && (
+        <FormField control={control} name="fitsMyWeek">
+          {(input) => <SwitchRow {...input} icon="calendar" label={t('feed.fitsMyWeek')} />}
+        </FormField>
+      )}
       <FormField control={control} name="maxDistanceKm">
         {(input) => (
           <SingleChoiceField {...input} label={t('feed.maxDistance')} options={distanceOptions} />

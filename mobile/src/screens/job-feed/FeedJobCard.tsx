@@ -7,6 +7,7 @@ import { StatusPill } from '@/components/StatusPill';
 import { IconLine } from '@/components/ui/IconLine';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
+import { formatSkills } from '@/lib/categories';
 import { formatShifts, formatWeekdays } from '@/lib/schedule';
 
 export function FeedJobCard({ job, onPress }: { job: FeedJob; onPress: () => void }): ReactNode {
@@ -14,6 +15,7 @@ export function FeedJobCard({ job, onPress }: { job: FeedJob; onPress: () => voi
   return (
     <JobCard job={job} onPress={onPress}>
       <Stack gap="xs">
+        {job.skills.length > 0 && <IconLine icon="check" text={formatSkills(job.skills)} />}
         <IconLine icon="map-pin" text={job.areaLabel} />
         <IconLine icon="clock" text={formatShifts(job.schedule.shifts)} />
       </Stack>

@@ -7,7 +7,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useAgreements } from '@/hooks/use-agreements';
 import { useOwnProfile } from '@/hooks/use-professionals';
 
-/** What the professional should do next: answer an offer, or complete the profile. */
+import { KycPrompt } from './KycPrompt';
+import { WeekPrompt } from './WeekPrompt';
+
+/** What the professional should do next: answer an offer, complete the profile or verify. */
 export function FeedPrompts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,6 +40,8 @@ export function FeedPrompts(): ReactNode {
           />
         </Card>
       )}
+      {profile?.isComplete && !offer && <KycPrompt />}
+      <WeekPrompt />
     </>
   );
 }

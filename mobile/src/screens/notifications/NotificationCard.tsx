@@ -28,6 +28,7 @@ const APPEARANCES: Partial<Record<NotificationKind, Appearance>> = {
   job_invitation: { icon: 'mail', tone: 'blue' },
   message: { icon: 'message-circle', tone: 'blue' },
   kyc_result: { icon: 'check-decagram', tone: 'blue' },
+  job_alert: { icon: 'briefcase', tone: 'green' },
   job_expiring: { icon: 'clock', tone: 'amber' },
 };
 

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MessageButton } from '@/components/MessageButton';
 import { QueryView } from '@/components/QueryView';
+import { ReportButton } from '@/components/ReportButton';
+import { ReputationSummary } from '@/components/ReputationSummary';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SkillPills } from '@/components/SkillPills';
@@ -55,8 +57,10 @@ export function ProfessionalProfileScreen({
                 ? t('profile.verifiedExplanation')
                 : t('profile.notVerifiedExplanation')}
             </Text>
+            <ReputationSummary reputation={professional.reputation} />
             <SkillPills skills={professional.skills} />
             <ProfessionalFacts professional={professional} />
+            <ReportButton label={t('report.profile')} user={professional} />
           </ScrollBody>
         )}
       </QueryView>

@@ -21,6 +21,7 @@ import { StepperField } from '@/components/ui/StepperField';
 import { showToast } from '@/components/ui/ToastHost';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useOwnProfile, useUpdateProfile } from '@/hooks/use-professionals';
+import { useRequestPushPermission } from '@/hooks/use-push';
 import { LANGUAGES } from '@/i18n/languages';
 import { LIMITS } from '@/lib/limits';
 
@@ -40,6 +41,7 @@ export function ProfileEditorScreen(): ReactNode {
 function ProfileForm({ profile }: { profile: ProfileResponse }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const requestPushPermission = useRequestPushPermission();
   const updateProfile = useUpdateProfile();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(profileFormSchema),
@@ -54,6 +56,7 @@ function ProfileForm({ profile }: { profile: ProfileResponse }): ReactNode {
       onSuccess() {
         disableGuard();
         showToast(t('common.saved'));
+        requestPushPermission();
         navigation.goBack();
       },
     }),

@@ -38,7 +38,7 @@ export function DeleteAccountScreen(): ReactNode {
           </>
         }
       >
-        <Notice tone="red" icon="alert-triangle" message={t('deleteAccount.warning')} />
+        <Notice tone="red" icon="alert-triangle" message={t('common.cannotUndo')} />
         <IconParagraph icon="trash-2" tone="red" text={t('deleteAccount.removed')} />
         <IconParagraph icon="file-text" text={t('privacy.keptByOthers')} />
         <IconParagraph icon="shield" text={t('privacy.keptForSafety')} />

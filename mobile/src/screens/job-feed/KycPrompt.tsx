@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
 import { useKyc } from '@/hooks/use-kyc';
-
-import { Card } from './ui/Card';
-import { ListRow } from './ui/ListRow';
 
 /** Suggests verification to a professional who has never tried it. */
 export function KycPrompt(): ReactNode {

@@ -7,6 +7,7 @@ from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddle
 
 from aangan.account.page_router import router as deletion_page_router
 from aangan.account.router import router as account_router
+from aangan.account.sign_in_router import router as sign_in_router
 from aangan.agreements.router import router as agreements_router
 from aangan.applications.router import router as applications_router
 from aangan.auth.router import router as auth_router
@@ -39,6 +40,7 @@ DATABASE_POOL_SIZE = 10
 ROUTERS = (
     health_router,
     auth_router,
+    sign_in_router,
     users_router,
     professionals_router,
     jobs_router,

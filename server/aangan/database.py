@@ -72,11 +72,6 @@ async def acquire_advisory_lock(session: AsyncSession, key: str) -> None:
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
-async def lock_and_reload(session: AsyncSession, record: object) -> None:
-    """Lock the row of `record` FOR NO KEY UPDATE and reload its columns."""
-    await session.refresh(record, with_for_update={"key_share": True})
-
-
 async def count_by_value(
     session: AsyncSession, column: SQLColumnExpression[ValueT], condition: ColumnElement[bool]
 ) -> dict[ValueT, int]:

@@ -27,6 +27,8 @@ class ErrorCode(StrEnum):
     OTP_DAILY_LIMIT = auto()
     RATE_LIMITED = auto()
     SMS_UNAVAILABLE = auto()
+    ACCOUNT_IDLE = auto()
+    ACCOUNT_SUSPENDED = auto()
 
     ONBOARDING_REQUIRED = auto()
     ALREADY_ONBOARDED = auto()

@@ -92,6 +92,9 @@ def build_user_erasure(user_id: UUID) -> Update:
         .filter_by(id=user_id)
         .values(
             deleted_at=get_current_time(),
+            last_active_at=get_current_time(),
+            detached_at=None,
+            is_suspended=False,
             phone_hash=None,
             role=None,
             display_name=None,

@@ -40,7 +40,7 @@ CurrentUser = Annotated[User, Depends(get_onboarded_user)]
 
 
 async def get_detached_user(request: Request, context: Context, credentials: Credentials) -> User:
-    async with context.session_factory() as session:
+    async with context.session_factory.begin() as session:
         auth_session = await get_auth_session(request, context, session, credentials)
     return await get_onboarded_user(auth_session)
 

@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.auth.limits import check_failure_limits, check_request_limits, record_failure
 from aangan.auth.phone import compute_keyed_hash
-from aangan.auth.sessions import create_session_token, get_or_create_user
 from aangan.clock import get_current_time
 from aangan.context import AppContext
 from aangan.database import acquire_advisory_lock
@@ -54,17 +53,6 @@ async def send_otp(context: AppContext, phone_number: str, ip_address: str) -> N
         raise ServiceUnavailableError(
             ErrorCode.SMS_UNAVAILABLE, "The SMS gateway did not accept the message"
         ) from error
-
-
-async def verify_otp(context: AppContext, phone_number: str, code: str) -> str:
-    """Consume `code` and return a session token, creating the account if it is new."""
-    phone_hash = compute_keyed_hash(context.settings, phone_number)
-    async with context.session_factory() as session:
-        await consume_code(session, context.settings, phone_hash, code)
-        user = await get_or_create_user(session, phone_hash)
-        token = await create_session_token(session, context.settings, user)
-        await session.commit()
-    return token
 
 
 async def consume_code(

@@ -4,7 +4,7 @@ from aangan.auth import otp, sessions
 from aangan.auth.dependencies import CurrentAuthSession
 from aangan.auth.limits import RESEND_LIMIT
 from aangan.auth.phone import normalize_phone_number
-from aangan.auth.schemas import OtpSendRequest, OtpSendResponse, OtpVerifyRequest, TokenResponse
+from aangan.auth.schemas import OtpSendRequest, OtpSendResponse
 from aangan.dependencies import ClientIpAddress, Context, Session
 
 router = APIRouter(tags=["auth"])
@@ -16,12 +16,6 @@ async def request_otp(
 ) -> OtpSendResponse:
     await otp.send_otp(context, normalize_phone_number(body.phone), ip_address)
     return OtpSendResponse(resend_after_seconds=RESEND_LIMIT.window.seconds)
-
-
-@router.post("/auth/otp/verify")
-async def verify_otp(body: OtpVerifyRequest, context: Context) -> TokenResponse:
-    token = await otp.verify_otp(context, normalize_phone_number(body.phone), body.code)
-    return TokenResponse(token=token)
 
 
 @router.delete("/auth/session", status_code=204)

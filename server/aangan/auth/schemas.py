@@ -24,6 +24,8 @@ class OtpVerifyRequest(OtpSendRequest):
     code: Annotated[
         str, Field(min_length=OTP_LENGTH, max_length=OTP_LENGTH), BeforeValidator(extract_digits)
     ]
+    is_account_owner: bool | None = None
+    """The answer to `account_idle`: true signs in, false starts a new account."""
 
 
 class TokenResponse(Schema):

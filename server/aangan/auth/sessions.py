@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
+from aangan.auth.activity import is_activity_stale, record_activity
 from aangan.errors import NotAuthenticatedError
 from aangan.events.schemas import SessionRevokedEvent
 from aangan.events.service import publish_event
@@ -21,25 +22,14 @@ AUTH_SESSION_STATEMENT = (
     .where(AuthSession.id == bindparam("auth_session_id"))
     .options(contains_eager(AuthSession.user))
 )
-# PostgreSQL evaluates the condition again after waiting for the lock, so it sees a deletion.
+# PostgreSQL evaluates the condition again after waiting for the lock, so it sees a change.
 LOCKING_AUTH_SESSION_STATEMENT = AUTH_SESSION_STATEMENT.where(
-    User.deleted_at.is_(None)
+    User.deleted_at.is_(None), User.detached_at.is_(None), ~User.is_suspended
 ).with_for_update(key_share=True, of=User)
 
 
 def load_jwt_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
-
-
-async def get_or_create_user(session: AsyncSession, phone_hash: str) -> User:
-    # FOR KEY SHARE waits for a deletion in progress, which detaches the account from phone_hash.
-    statement = select(User).where(User.phone_hash == phone_hash)
-    user = await session.scalar(statement.with_for_update(read=True, key_share=True))
-    if user is None:
-        user = User(phone_hash=phone_hash)
-        session.add(user)
-        await session.flush()
-    return user
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> User | None:
@@ -77,6 +67,8 @@ async def authenticate_token(
     auth_session = await session.scalar(statement, {"auth_session_id": UUID(claims["sid"])})
     if auth_session is None:
         raise NotAuthenticatedError("The bearer token was revoked")
+    if is_activity_stale(auth_session.user.last_active_at):
+        await record_activity(session, auth_session.user_id)
     return auth_session
 
 

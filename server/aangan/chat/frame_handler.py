@@ -4,6 +4,7 @@ import json
 import logging
 from uuid import UUID
 
+from aangan.auth.activity import is_activity_stale, record_activity
 from aangan.chat import messages
 from aangan.chat.frames import (
     AnyClientFrame,
@@ -20,8 +21,10 @@ from aangan.chat.frames import (
 )
 from aangan.chat.responses import build_message_response
 from aangan.chat.sockets import ClientSocket
+from aangan.clock import get_current_time
 from aangan.database import SessionFactory
 from aangan.errors import ApiError, ErrorCode
+from aangan.resource_errors import convert_resource_error
 
 logger = logging.getLogger(__name__)
 
@@ -35,12 +38,22 @@ async def handle_frame(
     except ValueError:
         return build_error_frame(payload, ErrorCode.VALIDATION_FAILED)
     try:
+        await record_socket_activity(session_factory, socket)
         return await execute_frame(session_factory, socket, frame)
     except ApiError as error:
         return build_error_frame(payload, error.code)
-    except Exception:
+    except Exception as error:
         logger.exception("Frame %s of user %s failed", frame.event, socket.user_id)
-        return build_error_frame(payload, ErrorCode.INTERNAL_ERROR)
+        resource_error = convert_resource_error(error)
+        code = resource_error.code if resource_error else ErrorCode.INTERNAL_ERROR
+        return build_error_frame(payload, code, is_retryable=True)
+
+
+async def record_socket_activity(session_factory: SessionFactory, socket: ClientSocket) -> None:
+    if is_activity_stale(socket.activity_recorded_at):
+        async with session_factory.begin() as session:
+            await record_activity(session, socket.user_id)
+        socket.activity_recorded_at = get_current_time()
 
 
 async def execute_frame(
@@ -62,11 +75,13 @@ async def execute_frame(
     return None
 
 
-def build_error_frame(payload: bytes, code: ErrorCode) -> MessageErrorFrame:
+def build_error_frame(
+    payload: bytes, code: ErrorCode, *, is_retryable: bool = False
+) -> MessageErrorFrame:
     error = MessageError(
         client_message_id=find_client_message_id(payload),
         code=code,
-        is_retryable=code == ErrorCode.INTERNAL_ERROR,
+        is_retryable=is_retryable,
     )
     return MessageErrorFrame(event="message.error", data=error)
 

@@ -50,7 +50,7 @@ async def serve_socket(websocket: WebSocket, context: Context) -> None:
 
 async def authenticate_socket(websocket: WebSocket, context: AppContext) -> ClientSocket:
     _, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
-    async with context.session_factory() as session:
+    async with context.session_factory.begin() as session:
         auth_session = await authenticate_token(session, context.settings, token)
     return ClientSocket(auth_session.user_id, auth_session.id)
 

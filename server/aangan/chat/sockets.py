@@ -7,6 +7,7 @@ from enum import IntEnum
 from uuid import UUID, uuid4
 
 from aangan.chat.frames import AnyServerFrame
+from aangan.clock import get_current_time
 
 MAX_QUEUED_FRAMES = 1000
 MAX_SOCKETS_PER_USER = 10
@@ -27,6 +28,7 @@ class ClientSocket:
         self.id = uuid4()
         self.user_id = user_id
         self.auth_session_id = auth_session_id
+        self.activity_recorded_at = get_current_time()
         self.send_queue: asyncio.Queue[AnyServerFrame] = asyncio.Queue(MAX_QUEUED_FRAMES)
         self.close_code: asyncio.Future[CloseCode] = asyncio.Future()
 

@@ -89,6 +89,8 @@ async def get_visible_job(session: AsyncSession, viewer: User, job_id: UUID) -> 
         raise NotFoundError("job", job_id)
     if job.owner_id == viewer.id:
         return JobView(job, has_applications=await has_applications(session, job))
+    if job.removed_at or job.owner.is_deactivated:
+        raise NotFoundError("job", job_id)
 
     profile = await session.get(ProfessionalProfile, viewer.id)
     if profile is None or await is_pair_blocked(session, viewer.id, job.owner_id):

@@ -21,8 +21,15 @@ from aangan.models.enums import Category, Language, PayPeriod
 from aangan.models.jobs import Job, JobInvitation, JobStatus
 from aangan.models.kyc import KYC_REJECTION_REASONS, KycAttempt, KycFailReason, KycRejection
 from aangan.models.media import Media, MediaKind
-from aangan.models.moderation import Report, ReportMedia
+from aangan.models.moderation import (
+    ModerationAction,
+    ModerationActionKind,
+    Report,
+    ReportMedia,
+    Suspension,
+)
 from aangan.models.notifications import DevicePlatform, DeviceToken, Notification, NotificationKind
+from aangan.models.operators import Operator, OperatorSession, OperatorSignInFailure
 from aangan.models.outbox import OutboxMail, OutboxPush, OutboxRecord
 from aangan.models.professionals import KycStatus, ProfessionalProfile
 from aangan.models.references import TAGS_BY_SUBJECT_ROLE, Reference, ReferenceTag
@@ -57,8 +64,13 @@ __all__ = [
     "MediaKind",
     "Message",
     "MessageType",
+    "ModerationAction",
+    "ModerationActionKind",
     "Notification",
     "NotificationKind",
+    "Operator",
+    "OperatorSession",
+    "OperatorSignInFailure",
     "OtpFailure",
     "OtpRequest",
     "OutboxMail",
@@ -74,5 +86,6 @@ __all__ = [
     "Report",
     "ReportMedia",
     "Role",
+    "Suspension",
     "User",
 ]

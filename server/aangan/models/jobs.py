@@ -61,6 +61,8 @@ class Job(GeohashCellMixin, WeekMinutesMixin, Record):
     expires_at: Mapped[datetime]
     is_expiry_reminder_sent: Mapped[bool] = mapped_column(default=False)
     is_alert_pending: Mapped[bool] = mapped_column(default=True, server_default="false")
+    # Set by an operator. A removed job is closed, and only its owner can see it.
+    removed_at: Mapped[datetime | None]
 
     owner: Mapped[User] = relationship(foreign_keys=owner_id, lazy="raise")
 

@@ -26,6 +26,7 @@ class NotificationKind(StrEnum):
     JOB_ALERT = auto()
     JOB_INVITATION = auto()
     JOB_EXPIRING = auto()
+    JOB_REMOVED = auto()
     MESSAGE = auto()
     KYC_RESULT = auto()
 

@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from aangan.clock import get_current_time
 from aangan.models.base import Point, Record, create_enum_type
 from aangan.models.enums import Language
 from aangan.models.media import build_thumbnail_url
@@ -33,6 +34,7 @@ class User(Record):
             name="onboarding_complete",
         ),
         Index(None, "photo_id", postgresql_where="photo_id IS NOT NULL"),
+        Index(None, "detached_at", postgresql_where="detached_at IS NOT NULL"),
     )
 
     phone_hash: Mapped[str | None] = mapped_column(unique=True)
@@ -48,8 +50,20 @@ class User(Record):
     disabled_push_topics: Mapped[list[PushTopic]] = mapped_column(
         ARRAY(create_enum_type(PushTopic)), default=list, server_default="{}"
     )
+    # Accurate to auth.activity.ACTIVITY_WRITE_INTERVAL.
+    last_active_at: Mapped[datetime] = mapped_column(
+        default=get_current_time, server_default=func.now()
+    )
+    # The time at which a new holder of the phone number said that the account is not theirs.
+    detached_at: Mapped[datetime | None]
+    # True while a Suspension exists for phone_hash.
+    is_suspended: Mapped[bool] = mapped_column(default=False, server_default="false")
     # A deleted account keeps its row, because messages and signed agreements refer to it.
     deleted_at: Mapped[datetime | None]
+
+    @property
+    def is_deactivated(self) -> bool:
+        return self.is_suspended or self.detached_at is not None
 
     @property
     def photo_url(self) -> str | None:

@@ -37,6 +37,7 @@ PUSH_TOPICS: dict[NotificationKind, PushTopic | None] = {
     NotificationKind.JOB_ALERT: PushTopic.JOBS,
     NotificationKind.JOB_INVITATION: PushTopic.JOBS,
     NotificationKind.JOB_EXPIRING: PushTopic.JOBS,
+    NotificationKind.JOB_REMOVED: None,
     NotificationKind.KYC_RESULT: None,
 }
 

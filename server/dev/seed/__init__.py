@@ -6,9 +6,9 @@ from itertools import count
 from sqlalchemy import NullPool, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aangan.account.sign_in import create_user
 from aangan.applications.service import create_application
 from aangan.auth.phone import compute_keyed_hash
-from aangan.auth.sessions import get_or_create_user
 from aangan.database import create_engine, create_session_factory
 from aangan.geo.schemas import IndianLocation
 from aangan.models import KycStatus, Language, Role, User
@@ -63,7 +63,7 @@ class CitySeeder:
     async def create_user(self, user_number: int, role: Role, display_name: str) -> User:
         phone_number = f"{self.city.phone_prefix}{user_number:03}"
         phone_hash = compute_keyed_hash(self.settings, phone_number)
-        user = await get_or_create_user(self.session, phone_hash)
+        user = await create_user(self.session, phone_hash)
         area = self.city.areas[(user_number - 1) % len(self.city.areas)]
         request = OnboardingRequest(
             role=role,

@@ -45,7 +45,13 @@ async def test_deletion_resets_every_user_column(context, homeowner, populated_a
 
     statement = select(User.__table__).filter_by(id=UUID(homeowner.user_id))
     row = (await execute_statement(context, statement)).mappings().one()
-    assert {name for name in row if row[name]} == {"id", "created_at", "deleted_at", "language"}
+    assert {name for name in row if row[name]} == {
+        "id",
+        "created_at",
+        "deleted_at",
+        "last_active_at",
+        "language",
+    }
     assert row["language"] == "en"
 
 

@@ -13,6 +13,8 @@ OTHER_DELETION_FUNCTIONS = {
     "media": "delete_unreferenced_media",
     "reports": "delete_expired_reports",
 }
+# The operators' records, which are not exported and outlive the account.
+MODERATION_TABLE_NAMES = {"moderation_actions", "suspensions"}
 
 
 def list_user_table_names():
@@ -21,7 +23,7 @@ def list_user_table_names():
         for table in Base.metadata.tables.values()
         for foreign_key in table.foreign_keys
         if foreign_key.column.table.name in ("users", "professional_profiles")
-    }
+    } - MODERATION_TABLE_NAMES
 
 
 def test_export_covers_every_table_that_refers_to_users():

@@ -86,11 +86,11 @@ async def request_code(app, phone_number):
     return app.state.context.providers.sms_sender.latest_codes[phone_number]
 
 
-async def sign_in(app, phone_number=None):
+async def sign_in(app, phone_number=None, **fields):
     client = ApiClient(app)
     client.phone_number = phone_number or generate_phone_number()
     body = {"phone": client.phone_number, "code": await request_code(app, client.phone_number)}
-    token = parse_success(await client.post("/auth/otp/verify", json=body))["token"]
+    token = parse_success(await client.post("/auth/otp/verify", json=body | fields))["token"]
     client.headers["Authorization"] = f"Bearer {token}"
     client.user_id = (await client.get_json("/me"))["id"]
     return client

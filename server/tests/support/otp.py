@@ -7,8 +7,8 @@ async def post_otp_request(client, phone=PHONE_NUMBER):
     return await client.post("/auth/otp/request", json={"phone": phone})
 
 
-async def post_code(client, code, phone=PHONE_NUMBER):
-    return await client.post("/auth/otp/verify", json={"phone": phone, "code": code})
+async def post_code(client, code, phone=PHONE_NUMBER, **fields):
+    return await client.post("/auth/otp/verify", json={"phone": phone, "code": code, **fields})
 
 
 def derive_incorrect_code(code):

@@ -18,7 +18,15 @@ def load_catalog(language: Language) -> dict[str, str]:
 
 
 def translate_text(language: Language, key: str, **parameters: object) -> str:
-    return load_catalog(language)[key].format(**parameters)
+    template = load_catalog(language)[key]
+    if language not in RIGHT_TO_LEFT_LANGUAGES:
+        return template.format(**parameters)
+    # Without the marks, a sentence that starts with a Latin name is laid out left to right.
+    isolated_parameters = {
+        name: f"\N{FIRST STRONG ISOLATE}{value}\N{POP DIRECTIONAL ISOLATE}"
+        for name, value in parameters.items()
+    }
+    return "\N{RIGHT-TO-LEFT MARK}" + template.format(**isolated_parameters)
 
 
 def get_text_direction(language: Language) -> str:

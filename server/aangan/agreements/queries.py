@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, undefer
 
 from aangan.errors import ErrorCode, ForbiddenError, NotFoundError
 from aangan.jobs.queries import lock_job
@@ -26,6 +26,7 @@ def select_agreements(condition: ColumnElement[bool]) -> Select[Agreement]:
         .options(
             joinedload(Agreement.homeowner, innerjoin=True),
             joinedload(Agreement.professional, innerjoin=True),
+            undefer(Agreement.is_professional_verified),
         )
     )
 

@@ -13,6 +13,7 @@ def build_agreement_response(agreement: Agreement) -> AgreementResponse:
         address_line=agreement.address_line,
         homeowner=AgreementParty.model_validate(agreement.homeowner),
         professional=AgreementParty.model_validate(agreement.professional),
+        is_professional_verified=agreement.is_professional_verified,
         terms=AgreementTerms.model_validate(agreement),
         status=agreement.effective_status,
         version=agreement.version,

@@ -83,6 +83,7 @@ class AgreementResponse(Schema):
     address_line: str | None
     homeowner: AgreementParty
     professional: AgreementParty
+    is_professional_verified: bool
     terms: AgreementTerms
     status: AgreementStatus
     version: int | None

@@ -32,7 +32,9 @@ def build_conversation_response(view: ConversationView) -> ConversationResponse:
         other_party=ConversationParty(
             **dict(PartyResponse.model_validate(view.other_user)),
             role=view.other_user.role,
-            is_verified=view.other_kyc_status == KycStatus.VERIFIED,
+            is_verified=None
+            if view.other_kyc_status is None
+            else view.other_kyc_status == KycStatus.VERIFIED,
         ),
         job_id=view.conversation.job_id,
         job_title=view.job_title,

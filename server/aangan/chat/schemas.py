@@ -80,7 +80,8 @@ class ConversationRequest(Schema):
 
 class ConversationParty(PartyResponse):
     role: Role | None
-    is_verified: bool
+    is_verified: bool | None
+    """Null for a user without a professional profile."""
 
 
 class ConversationResponse(Schema):

@@ -11,15 +11,17 @@ from sqlalchemy import (
     UniqueConstraint,
     bindparam,
     case,
+    exists,
     type_coerce,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.hybrid import hybrid_property
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from aangan.clock import get_current_date_in_india
 from aangan.models.base import JsonObject, Record, WeekMinutesMixin
 from aangan.models.enums import Category, PayPeriod
+from aangan.models.professionals import KycStatus, ProfessionalProfile
 from aangan.models.users import Role, User
 
 
@@ -121,6 +123,17 @@ class Agreement(WeekMinutesMixin, Record):
     end_reason: Mapped[EndReason | None]
     ended_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
 
+    is_professional_verified: Mapped[bool] = column_property(
+        exists()
+        .where(
+            ProfessionalProfile.user_id == professional_id,
+            ProfessionalProfile.kyc_status == KycStatus.VERIFIED,
+        )
+        .correlate_except(ProfessionalProfile),
+        deferred=True,
+        raiseload=True,
+        expire_on_flush=False,
+    )
     homeowner: Mapped[User] = relationship(foreign_keys=homeowner_id, lazy="raise")
     professional: Mapped[User] = relationship(foreign_keys=professional_id, lazy="raise")
 

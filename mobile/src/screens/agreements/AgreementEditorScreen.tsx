@@ -116,7 +116,13 @@ function OfferForm({ source }: { source: OfferSource }): ReactNode {
       </Row>
       {previewTerms ? (
         <AgreementPaper
-          agreement={{ terms: previewTerms, jobTitle: job.title, homeowner: user, professional }}
+          agreement={{
+            terms: previewTerms,
+            jobTitle: job.title,
+            homeowner: user,
+            professional,
+            isProfessionalVerified: professional.isVerified,
+          }}
         />
       ) : (
         <TermsFields form={form} job={job} />

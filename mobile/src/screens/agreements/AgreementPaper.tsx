@@ -10,7 +10,7 @@ import { ColorSchemeContext, createThemedStyles, RADIUS, SPACING } from '@/theme
 import { SignatureBox } from './SignatureBox';
 
 /** A stored agreement, or the editor's preview of one. */
-type PaperAgreement = Pick<AgreementResponse, 'jobTitle' | 'terms'> &
+type PaperAgreement = Pick<AgreementResponse, 'jobTitle' | 'terms' | 'isProfessionalVerified'> &
   Partial<
     Pick<
       AgreementResponse,
@@ -51,6 +51,7 @@ function PaperContent({ agreement }: { agreement: PaperAgreement }): ReactNode {
       <SignatureBox
         role="professional"
         party={agreement.professional}
+        isVerified={agreement.isProfessionalVerified}
         signedAt={agreement.professionalSignedAt}
       />
       <Text variant="caption" color="muted">

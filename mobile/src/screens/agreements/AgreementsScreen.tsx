@@ -5,7 +5,7 @@ import type { AgreementResponse, AgreementStatus } from '@/api/schema';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { StatusFilter, type StatusGroup } from '@/components/StatusFilter';
-import { StatusPill } from '@/components/StatusPill';
+import { StatusPill, VerificationPill } from '@/components/StatusPill';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -71,6 +71,11 @@ function AgreementCard({
         <Stack isFlexible>
           <Text variant="cardTitle">{formatPartyName(otherParty)}</Text>
           <Text color="muted">{agreement.jobTitle}</Text>
+          {otherParty === agreement.professional && (
+            <Row>
+              <VerificationPill isVerified={agreement.isProfessionalVerified} />
+            </Row>
+          )}
         </Stack>
       </Row>
       <Row canWrap justify="space-between">

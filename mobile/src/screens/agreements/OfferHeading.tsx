@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
 import type { AgreementTerms, ApplicationResponse } from '@/api/schema';
+import { VerificationPill } from '@/components/StatusPill';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -25,7 +26,8 @@ export function OfferHeading({ application, control }: OfferHeadingProps): React
       <UserAvatar user={application.professional} />
       <Stack isFlexible>
         <Text variant="cardTitle">{application.professional.displayName}</Text>
-        <Row>
+        <Row canWrap gap="xs">
+          <VerificationPill isVerified={application.professional.isVerified} />
           <Pill tone="blue" label={formatPay(salary ?? 0, payPeriod)} />
         </Row>
       </Stack>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PartyResponse, Role } from '@/api/schema';
+import { VerificationPill } from '@/components/StatusPill';
 import { IconLine } from '@/components/ui/IconLine';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -12,10 +13,11 @@ import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 interface SignatureBoxProps {
   role: Role;
   party: PartyResponse;
+  isVerified?: boolean;
   signedAt: string | null | undefined;
 }
 
-export function SignatureBox({ role, party, signedAt }: SignatureBoxProps): ReactNode {
+export function SignatureBox({ role, party, isVerified, signedAt }: SignatureBoxProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -23,7 +25,10 @@ export function SignatureBox({ role, party, signedAt }: SignatureBoxProps): Reac
       <Text variant="caption" color="muted">
         {t(`roles.${role}.name`)}
       </Text>
-      <Text variant="cardTitle">{formatPartyName(party)}</Text>
+      <Row canWrap>
+        <Text variant="cardTitle">{formatPartyName(party)}</Text>
+        {isVerified !== undefined && <VerificationPill isVerified={isVerified} />}
+      </Row>
       {signedAt ? (
         <IconLine
           icon="check-circle"

@@ -48,6 +48,11 @@ export function ChatTitle({ conversation }: ConversationProps): ReactNode {
             {isTyping ? t('chat.typing') : t('chat.connecting')}
           </Text>
         )}
+        {!isTyping && !isConnecting && otherParty.isVerified === false && (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {t('profile.notVerified')}
+          </Text>
+        )}
       </Stack>
     </Pressable>
   );

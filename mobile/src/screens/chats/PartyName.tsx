@@ -11,14 +11,23 @@ import { formatPartyName } from '@/lib/parties';
 /** One line with the name and the verified badge. It takes the remaining width of a `Row`. */
 export function PartyName({ party }: { party: ConversationParty }): ReactNode {
   const { t } = useTranslation();
+  const { isVerified } = party;
   return (
     <Row isFlexible gap="xs">
       <Text variant="button" numberOfLines={1}>
         {formatPartyName(party)}
       </Text>
-      {party.isVerified && (
-        <View accessible role="img" aria-label={t('profile.verified')}>
-          <Icon name="check-decagram" size={16} color="green" />
+      {isVerified !== null && (
+        <View
+          accessible
+          role="img"
+          aria-label={isVerified ? t('profile.verified') : t('profile.notVerified')}
+        >
+          <Icon
+            name={isVerified ? 'check-decagram' : 'shield-off'}
+            size={16}
+            color={isVerified ? 'green' : 'muted'}
+          />
         </View>
       )}
     </Row>

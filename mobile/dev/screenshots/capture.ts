@@ -89,6 +89,8 @@ export async function captureScene(
   await page.goto(`${options.appUrl}/${scene.path ?? ''}`, { waitUntil: 'networkidle' });
   // A phone draws no focus ring.
   await page.addStyleTag({ content: '* { outline: none }' });
+  await page.getByRole('button').first().waitFor();
+  await waitUntilSettled(page, t('common.loading'));
   await scene.interact?.({
     page,
     t,

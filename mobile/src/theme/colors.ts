@@ -59,7 +59,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     ...SHARED_COLORS,
     page: '#121417',
     card: '#181b20',
-    border: '#232730',
+    border: '#2c323c',
     pressed: '#232830',
     fieldOutline: '#6b7280',
     primary: '#2d69eb',

@@ -40,5 +40,5 @@ export function WeekdaysField({
 const styles = StyleSheet.create({
   // With this gap, seven 44 dp tiles fit one row of a 360 dp screen.
   row: { gap: 3 },
-  tile: { minHeight: 52, flexGrow: 1, paddingHorizontal: 6 },
+  tile: { minHeight: 52, maxWidth: '33%', flexGrow: 1, paddingHorizontal: 3 },
 });

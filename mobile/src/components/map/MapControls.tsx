@@ -57,8 +57,8 @@ export function MapControls({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The bottom offset clears two lines of the page's attribution.
-  controls: { position: 'absolute', end: SPACING.md, bottom: SPACING.xxxl },
+  // The bottom offset clears the page's attribution and, in a mirrored layout, its scale bar.
+  controls: { position: 'absolute', end: SPACING.md, bottom: 52 },
   group: {
     borderWidth: 1,
     borderColor: colors.fieldOutline,

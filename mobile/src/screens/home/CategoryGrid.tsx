@@ -16,7 +16,7 @@ export function CategoryGrid({ onSelect }: { onSelect: (category: Category) => v
     <Row canWrap align="stretch">
       {CATEGORIES.map((category) => (
         <Card key={category} onPress={() => onSelect(category)} style={styles.tile}>
-          <Row>
+          <Row canWrap>
             <IconTile icon={CATEGORY_ICONS[category]} />
             <Text variant="label">{t(`categories.${category}`)}</Text>
           </Row>
@@ -26,5 +26,4 @@ export function CategoryGrid({ onSelect }: { onSelect: (category: Category) => v
   );
 }
 
-// Two tiles share a row unless a label needs more than half of it.
-const styles = StyleSheet.create({ tile: { minWidth: '48%', maxWidth: '100%', flexGrow: 1 } });
+const styles = StyleSheet.create({ tile: { width: '48%', flexGrow: 1 } });

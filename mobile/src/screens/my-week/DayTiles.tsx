@@ -62,5 +62,11 @@ function DayTile({ day, isSelected, onPress }: DayTileProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: 3 },
-  tile: { flexGrow: 1, justifyContent: 'flex-start', padding: 6 },
+  tile: {
+    maxWidth: '33%',
+    flexGrow: 1,
+    justifyContent: 'flex-start',
+    paddingHorizontal: 2,
+    paddingVertical: 6,
+  },
 });

@@ -32,8 +32,9 @@ export class SocketClient {
     if (this.connection) return this.sendFrame({ event: 'ping' });
     clearTimeout(this.reconnectTimer);
     // An abandoned connection can still report events, which are ignored.
-    const connection = this.options.openConnection({
-      onOpen: () => connection === this.connection && this.handleOpen(),
+    const connection: SocketConnection = this.options.openConnection({
+      // Android ignores `close` during the handshake, so the call is repeated afterwards.
+      onOpen: () => (connection === this.connection ? this.handleOpen() : connection.close()),
       onMessage: (text) => connection === this.connection && this.handleMessage(text),
       onClose: (code) => connection === this.connection && this.handleClose(code),
     });

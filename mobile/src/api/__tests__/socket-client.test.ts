@@ -57,6 +57,19 @@ it('ignores the late close event of an abandoned connection', async () => {
   expect(onConnectionChange.mock.calls).toEqual([[true]]);
 });
 
+it('closes a connection whose handshake completes after disconnect', async () => {
+  const close = jest.fn();
+  const openConnection = jest.fn((_listeners) => ({ send: jest.fn(), close }));
+  const { client } = await connectClient(server, { openConnection });
+  const [[listeners]] = openConnection.mock.calls;
+  client.disconnect();
+  close.mockClear();
+
+  listeners.onOpen();
+
+  expect(close).toHaveBeenCalledTimes(1);
+});
+
 it('doubles the delay between failed handshakes, up to 30 seconds', async () => {
   const random = jest.spyOn(Math, 'random').mockReturnValue(1);
   server.isReachable = false;

@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/client';
 import { invalidateServerQueries } from '@/api/invalidate-queries';
 import { createMediaClient, type MediaClient } from '@/api/media-client';
-import type { MessageResponse, MessageSendRequest, ServerFrame } from '@/api/schema';
+import type { MediaResponse, MessageResponse, MessageSendRequest, ServerFrame } from '@/api/schema';
 import { SocketClient } from '@/api/socket-client';
 import { NOTIFICATIONS_QUERY_KEY } from '@/hooks/use-notifications';
 import { getFileExtension, getOriginalFile, type LocalFile } from '@/lib/media';
@@ -175,9 +175,18 @@ export class ChatClient {
     const uri = this.findAttachmentUri(message.clientMessageId);
     this.cacheMessage(message);
     this.queue.removeMessage(message.clientMessageId);
-    // The sender does not download their own file again.
-    if (uri && message.media)
-      this.options.services.files.moveToCache(uri, getOriginalFile(message.media));
+    if (uri && message.media) this.cacheSentFile(uri, message.media);
+  }
+
+  /** Saves the sender a download of their own file. */
+  private cacheSentFile(uri: string, media: MediaResponse): void {
+    const { files } = this.options.services;
+    try {
+      files.moveToCache(uri, getOriginalFile(media));
+    } catch {
+      // The move fails on a full disk, and an exception in a socket listener terminates the app.
+      files.deleteFile(uri);
+    }
   }
 
   private cacheMessage(message: MessageResponse): void {

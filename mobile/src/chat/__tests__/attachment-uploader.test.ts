@@ -115,3 +115,15 @@ it('moves a sent file to the download cache', async () => {
   const [{ media }] = chat.server.messages;
   expect(chat.files.findCachedFile(getOriginalFile(media))).toBe(VIDEO.uri);
 });
+
+it('deletes a sent file that cannot be moved to the download cache', async () => {
+  const chat = new ChatFixture();
+  const deleteFile = jest.spyOn(chat.files, 'deleteFile');
+  jest.spyOn(chat.files, 'moveToCache').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+
+  await chat.sendFile(VIDEO);
+
+  expect(deleteFile).toHaveBeenCalledWith(VIDEO.uri);
+});

@@ -1,4 +1,5 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export interface ConnectivityService {
   /** Reports the current state and each change. Returns a function that unsubscribes. */
@@ -14,9 +15,18 @@ export function createConnectivityService(apiUrl: string): ConnectivityService {
     useNativeReachability: false,
   });
   return {
-    subscribe: (listener) =>
-      addEventListener((state) =>
+    subscribe(listener) {
+      const unsubscribe = addEventListener((state) =>
         listener(state.isConnected !== false && state.isInternetReachable !== false),
-      ),
+      );
+      // iOS does not report a network change that happens while the app is in the background.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') void refresh();
+      });
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
+    },
   };
 }

@@ -19,6 +19,15 @@ export interface PushService {
   dismissPushes: () => Promise<void>;
 }
 
+/** FCM posts to this channel because app.json names it as `defaultChannel`. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync('default', {
+    name: t('notifications.title'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 export const pushService: PushService = {
   async getPermission() {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -27,18 +36,15 @@ export const pushService: PushService = {
   },
 
   async requestPermission() {
-    if (Platform.OS === 'android') {
-      // Android 13 shows the prompt only after a channel exists.
-      await Notifications.setNotificationChannelAsync('default', {
-        name: t('notifications.title'),
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    // Android 13 shows the prompt only after a channel exists.
+    await createChannel();
     await Notifications.requestPermissionsAsync();
   },
 
   async getDeviceToken() {
     if (!(await Notifications.getPermissionsAsync()).granted) return null;
+    // Before Android 13, the permission is granted without `requestPermission`.
+    await createChannel();
     const { data } = await Notifications.getDevicePushTokenAsync();
     return { token: String(data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },

@@ -14,6 +14,27 @@ export interface SpeechService {
   stopSpeech: () => Promise<void>;
 }
 
+/** Android drops an utterance above `maxSpeechInputLength` without calling any callback. */
+function splitText(text: string): string[] {
+  const chunks: string[] = [];
+  for (let index = 0; index < text.length; index += Speech.maxSpeechInputLength) {
+    chunks.push(text.slice(index, index + Speech.maxSpeechInputLength));
+  }
+  return chunks;
+}
+
+function enqueueUtterance(text: string, voice: Voice): Promise<void> {
+  return new Promise((resolve, reject) =>
+    Speech.speak(text, {
+      language: voice.language,
+      voice: voice.id,
+      onDone: () => resolve(),
+      onStopped: () => resolve(),
+      onError: reject,
+    }),
+  );
+}
+
 export const speechService: SpeechService = {
   async findVoice(language) {
     const voices = (await Speech.getAvailableVoicesAsync()).filter(
@@ -26,15 +47,8 @@ export const speechService: SpeechService = {
       voices[0];
     return voice ? { id: voice.identifier, language } : null;
   },
-  speakText: (text, voice) =>
-    new Promise((resolve, reject) =>
-      Speech.speak(text, {
-        language: voice.language,
-        voice: voice.id,
-        onDone: () => resolve(),
-        onStopped: () => resolve(),
-        onError: reject,
-      }),
-    ),
+  async speakText(text, voice) {
+    await Promise.all(splitText(text).map((chunk) => enqueueUtterance(chunk, voice)));
+  },
   stopSpeech: () => Speech.stop(),
 };

@@ -9,7 +9,7 @@ import type { Services } from '@/services/types';
 
 import { createBrowserServices } from './stand-ins/browser-services';
 import { BrowserDirection } from './stand-ins/BrowserDirection';
-import { createFakePushService } from './stand-ins/push';
+import { adaptServicesToExpoGo } from './stand-ins/expo-go';
 
 const apiPort = String(Constants.expoConfig?.extra?.apiPort);
 
@@ -17,8 +17,7 @@ function createPhoneServices(): Services {
   // The API runs on the machine that serves the bundle.
   const [metroHost] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
   const services = createDeviceServices(`http://${metroHost}:${apiPort}`);
-  // Expo Go cannot obtain a device token.
-  return isRunningInExpoGo() ? { ...services, push: createFakePushService() } : services;
+  return isRunningInExpoGo() ? adaptServicesToExpoGo(services) : services;
 }
 
 if (Platform.OS === 'web') {

@@ -12,9 +12,10 @@ export interface DocumentExportService {
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 // iOS ignores the @page rule of the document, from which Android takes the margins.
 const IOS_MARGINS_POINTS = { top: 45, right: 45, bottom: 45, left: 45 };
+export const PRINT_OPTIONS = { ...A4_SIZE_POINTS, margins: IOS_MARGINS_POINTS, textZoom: 100 };
 
 // The receiving app can read a file after the share sheet closes, so files stay until sign-out.
-function getExportDirectory(): Directory {
+export function getExportDirectory(): Directory {
   const directory = new Directory(Paths.cache, 'exports');
   directory.create({ idempotent: true });
   return directory;
@@ -22,12 +23,7 @@ function getExportDirectory(): Directory {
 
 export const documentExportService: DocumentExportService = {
   async sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({
-      html,
-      ...A4_SIZE_POINTS,
-      margins: IOS_MARGINS_POINTS,
-      textZoom: 100,
-    });
+    const { uri } = await printToFileAsync({ ...PRINT_OPTIONS, html });
     const file = new File(getExportDirectory(), fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

@@ -21,7 +21,7 @@ const JPEG_QUALITY = 0.8;
 const MAX_SELECTION_COUNT = 10;
 // Android's camera records about 2 MB a second, so a longer video would exceed the size limit.
 const MAX_RECORDED_VIDEO_SECONDS = 20;
-const DOCUMENT_TYPES = [
+export const DOCUMENT_TYPES = [
   'application/pdf',
   'application/msword',
   'application/vnd.ms-excel',

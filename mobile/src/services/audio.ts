@@ -66,6 +66,12 @@ function setRecordingMode(allowsRecording: boolean): Promise<void> {
   });
 }
 
+/** By default, the iPhone's silent switch mutes the app. */
+export function enableSilentModePlayback(): Promise<void> {
+  // Leaving the recording mode would stop a recording on iOS.
+  return setRecordingMode(isRecordingMode);
+}
+
 function Recorder({ ref }: RecorderProps): null {
   const recorder = useAudioRecorder(VOICE_OPTIONS);
   // The recorder pauses when the screen turns off.
@@ -89,8 +95,7 @@ function Recorder({ ref }: RecorderProps): null {
 }
 
 function createPlayer(uri: string, { onStatus, onEnd }: PlaybackListeners): Player {
-  // Enables playback in silent mode. Leaving the recording mode would stop a recording on iOS.
-  void setRecordingMode(isRecordingMode);
+  void enableSilentModePlayback();
   const player = createAudioPlayer(uri, { updateInterval: 200 });
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
     if (status.didJustFinish || status.error) onEnd(Boolean(status.error));

@@ -2,6 +2,8 @@ import * as Speech from 'expo-speech';
 
 import type { Language } from '@/api/schema';
 
+import { enableSilentModePlayback } from './audio';
+
 export interface Voice {
   id: string;
   language: Language;
@@ -48,6 +50,7 @@ export const speechService: SpeechService = {
     return voice ? { id: voice.identifier, language } : null;
   },
   async speakText(text, voice) {
+    await enableSilentModePlayback();
     await Promise.all(splitText(text).map((chunk) => enqueueUtterance(chunk, voice)));
   },
   stopSpeech: () => Speech.stop(),

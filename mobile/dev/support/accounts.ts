@@ -33,6 +33,10 @@ export async function fetchOtpCode(apiUrl: string, phone: string): Promise<strin
   return ((await response.json()) as { code: string }).code;
 }
 
+export async function markAccountIdle(apiUrl: string, phone: string): Promise<void> {
+  await fetch(`${apiUrl}/dev/idle-accounts/${phone}`, { method: 'PUT' });
+}
+
 export async function signIn(apiUrl: string, phone = generatePhoneNumber()): Promise<Account> {
   const anonymousApi = createApiClient({ baseUrl: apiUrl, token: null });
   await unwrapResponse(anonymousApi.POST('/auth/otp/request', { body: { phone } }));

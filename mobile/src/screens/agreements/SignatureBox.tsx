@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PartyResponse, Role } from '@/api/schema';
 import { VerificationPill } from '@/components/StatusPill';
 import { IconLine } from '@/components/ui/IconLine';
-import { Stack } from '@/components/ui/Layout';
+import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { formatTimestamp } from '@/lib/dates';
 import { formatPartyName } from '@/lib/parties';

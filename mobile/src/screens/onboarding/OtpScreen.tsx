@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isRetryableError } from '@/api/errors';
+import { hasErrorCode, isRetryableError } from '@/api/errors';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/ToastHost';
 import { useRequestOtp, useVerifyOtp } from '@/hooks/use-auth-mutations';
 import type { ScreenProps } from '@/navigation/types';
 
+import { IdleAccountSheet } from './IdleAccountSheet';
 import { OnboardingStep } from './OnboardingStep';
 import { OTP_LENGTH, OtpInput } from './OtpInput';
 import { useCountdown } from './use-countdown';
@@ -19,14 +20,15 @@ export function OtpScreen({ route }: ScreenProps<'Otp'>): ReactNode {
   const { remainingSeconds, restartCountdown } = useCountdown(route.params.resendAfterSeconds);
   const verifyOtp = useVerifyOtp();
   const requestOtp = useRequestOtp();
+  const isAccountIdle = hasErrorCode(verifyOtp.error, 'account_idle');
 
-  function submitCode(completeCode: string): void {
+  function submitCode(completeCode: string, isAccountOwner?: boolean): void {
     requestOtp.reset();
     verifyOtp.mutate(
-      { phone, code: completeCode },
+      { phone, code: completeCode, isAccountOwner },
       {
         onError(error) {
-          if (!isRetryableError(error)) setCode('');
+          if (!isRetryableError(error) && !hasErrorCode(error, 'account_idle')) setCode('');
         },
       },
     );
@@ -62,7 +64,7 @@ export function OtpScreen({ route }: ScreenProps<'Otp'>): ReactNode {
       }
     >
       <OtpInput value={code} onChange={changeCode} />
-      <ErrorNotice error={verifyOtp.error ?? requestOtp.error} />
+      {!isAccountIdle && <ErrorNotice error={verifyOtp.error ?? requestOtp.error} />}
       <Button
         variant="ghost"
         label={
@@ -73,6 +75,11 @@ export function OtpScreen({ route }: ScreenProps<'Otp'>): ReactNode {
         isDisabled={remainingSeconds > 0}
         isPending={requestOtp.isPending}
         onPress={resendCode}
+      />
+      <IdleAccountSheet
+        isVisible={isAccountIdle}
+        onClose={verifyOtp.reset}
+        onAnswer={(isAccountOwner) => submitCode(code, isAccountOwner)}
       />
     </OnboardingStep>
   );

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashBoundary } from '@/components/CrashBoundary';
 import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { initializeI18n } from '@/i18n';
@@ -55,7 +56,9 @@ export function App({ services }: { services: Services }): ReactNode {
             <AuthProvider initialToken={startupState.token}>
               <ConfirmProvider>
                 <QueryProvider>
-                  <RootNavigator />
+                  <CrashBoundary>
+                    <RootNavigator />
+                  </CrashBoundary>
                 </QueryProvider>
               </ConfirmProvider>
             </AuthProvider>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { QueryPlaceholder } from '@/components/QueryView';
+import { CenteredPage } from '@/components/ui/CenteredPage';
 import { useUserQuery } from '@/hooks/use-user';
 import { useAuth } from '@/providers/AuthProvider';
 import { ChatProvider } from '@/providers/ChatProvider';
-import { createThemedStyles, SPACING } from '@/theme';
 
 import { MainNavigator } from './MainNavigator';
 import { OnboardingNavigator, SignInNavigator } from './OnboardingNavigators';
@@ -16,13 +15,12 @@ export function RootNavigator(): ReactNode {
 }
 
 function SignedInNavigator({ token }: { token: string }): ReactNode {
-  const styles = useStyles();
   const userQuery = useUserQuery();
   if (!userQuery.data) {
     return (
-      <SafeAreaView style={styles.placeholder}>
+      <CenteredPage>
         <QueryPlaceholder query={userQuery} />
-      </SafeAreaView>
+      </CenteredPage>
     );
   }
   const { role } = userQuery.data;
@@ -33,12 +31,3 @@ function SignedInNavigator({ token }: { token: string }): ReactNode {
     </ChatProvider>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  placeholder: {
-    flex: 1,
-    justifyContent: 'center',
-    padding: SPACING.lg,
-    backgroundColor: colors.page,
-  },
-}));

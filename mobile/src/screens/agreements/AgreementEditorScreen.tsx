@@ -23,7 +23,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { AgreementPaper } from './AgreementPaper';
 import { OfferHeading } from './OfferHeading';
-import { createTermsValues, termsFormSchema } from './terms-form';
+import { createTermsFormSchema, createTermsValues } from './terms-form';
 import { TermsFields } from './TermsFields';
 
 export function AgreementEditorScreen({ route }: ScreenProps<'AgreementEditor'>): ReactNode {
@@ -48,7 +48,7 @@ function OfferForm({ source }: { source: OfferSource }): ReactNode {
   const { job, professional } = source.application;
   const saveOffer = useSaveOffer(source.application);
   const form = useForm({
-    resolver: zodResolver(termsFormSchema),
+    resolver: zodResolver(createTermsFormSchema(source)),
     defaultValues: createTermsValues(source),
   });
   const [previewTerms, setPreviewTerms] = useState<AgreementTerms>();

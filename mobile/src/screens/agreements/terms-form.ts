@@ -25,27 +25,39 @@ const UNSET_OPTIONAL_TERMS = {
   hasLodging: false,
 };
 
-export const termsFormSchema = z
-  .object({
-    salary: rupeesSchema,
-    payPeriod: payPeriodSchema,
-    workingDays: z.array(z.number()).min(1, { error: () => t('validation.chooseDay') }),
-    dailyHours: z.number(),
-    weeklyOffs: z.array(z.number()),
-    paidHolidaysPerYear: z.number(),
-    startDate: z
-      .string()
-      .refine((date) => date >= getTodayInIndia(), { error: () => t('errors.start_date_in_past') }),
-    specialTerms: createTextSchema(LIMITS.specialTermsLength),
-    duties: skillsSchema,
-    shifts: shiftsSchema,
-    payDay: z.number().nullable(),
-    trialDays: z.number(),
-    noticeDays: z.number(),
-    hasMeals: z.boolean(),
-    hasLodging: z.boolean(),
-  })
-  .transform(removeHiddenTerms);
+const termsFieldsSchema = z.object({
+  salary: rupeesSchema,
+  payPeriod: payPeriodSchema,
+  workingDays: z.array(z.number()).min(1, { error: () => t('validation.chooseDay') }),
+  dailyHours: z.number(),
+  weeklyOffs: z.array(z.number()),
+  paidHolidaysPerYear: z.number(),
+  startDate: z.string(),
+  specialTerms: createTextSchema(LIMITS.specialTermsLength),
+  duties: skillsSchema,
+  shifts: shiftsSchema,
+  payDay: z.number().nullable(),
+  trialDays: z.number(),
+  noticeDays: z.number(),
+  hasMeals: z.boolean(),
+  hasLodging: z.boolean(),
+});
+
+export type TermsFormValues = z.input<typeof termsFieldsSchema>;
+
+export function createTermsFormSchema({
+  application,
+  baseAgreement,
+}: OfferSource): z.ZodType<AgreementTerms, TermsFormValues> {
+  // An amendment may keep the date on which the work began.
+  const signedStartDate = application.status === 'hired' && baseAgreement?.terms.startDate;
+  const startDate = z
+    .string()
+    .refine((date) => date === signedStartDate || date >= getTodayInIndia(), {
+      error: () => t('errors.start_date_in_past'),
+    });
+  return termsFieldsSchema.extend({ startDate }).transform(removeHiddenTerms);
+}
 
 /** Resets the terms that the editor hides for the chosen pay period. */
 function removeHiddenTerms(terms: AgreementTerms): AgreementTerms {
@@ -53,8 +65,6 @@ function removeHiddenTerms(terms: AgreementTerms): AgreementTerms {
   if (terms.payPeriod === 'hour') return { ...terms, payDay: null };
   return { ...terms, payDay: null, weeklyOffs: [], paidHolidaysPerYear: 0 };
 }
-
-export type TermsFormValues = z.input<typeof termsFormSchema>;
 
 /** Proposes the job's schedule, and the applicant's expected pay limited to the budget. */
 function proposeTerms({ job, professional }: ApplicationResponse): AgreementTerms {

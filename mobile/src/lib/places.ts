@@ -23,7 +23,7 @@ const KM_PER_LATITUDE_DEGREE = 111.195;
 const MAX_SUGGESTION_COUNT = 5;
 const MIN_QUERY_LENGTH = 2;
 // "J.P. Nagar", "JP Nagar" and "jpnagar" are one name. The range holds the Latin diacritics.
-const IGNORED_CHARACTERS = /[\s.()'|-]|[\u0300-\u036f]/g;
+const IGNORED_CHARACTERS = /[ .()'-]|[\u0300-\u036f]/g;
 
 let indexedPlaces: IndexedPlace[] | undefined;
 
@@ -33,16 +33,17 @@ function createSearchKey(text: string): string {
 
 function parsePlaces({ regions, places }: PlaceFile): IndexedPlace[] {
   const regionKeys = regions.map(createSearchKey);
-  return places.split('\n').map((row) => {
-    const [name = '', regionIndex, lat, lng, aliases] = row.split('|');
+  // One call for the whole list, because each normalize or toLowerCase is a native call in Hermes.
+  const keyRows = createSearchKey(places).split('\n');
+  return places.split('\n').map((row, rowIndex) => {
+    const [name = '', regionIndex, lat, lng] = row.split('|');
+    const [nameKey, , , , aliasKeys] = keyRows[rowIndex]!.split('|');
     const region = regions[Number(regionIndex)];
-    const names = aliases ? [name, ...aliases.split(',')] : [name];
+    const nameKeys = aliasKeys ? [nameKey, ...aliasKeys.split(',')] : [nameKey];
     return {
       label: name === region ? name : `${name}, ${region}`,
       location: { lat: Number(lat), lng: Number(lng) },
-      searchText: names
-        .map((text) => `|${createSearchKey(text)},${regionKeys[Number(regionIndex)]}`)
-        .join(''),
+      searchText: nameKeys.map((key) => `|${key},${regionKeys[Number(regionIndex)]}`).join(''),
     };
   });
 }
@@ -66,7 +67,7 @@ function findPlacesByName(nameKey: string, regionKey: string): Place[] {
 export function searchPlaces(query: string): Place[] {
   const words = query
     .slice(0, LIMITS.areaLength.max)
-    .split(/[\s,]+/)
+    .split(/[\s,|]+/)
     .map(createSearchKey);
   for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
     const nameKey = words.slice(0, wordCount).join('');

@@ -1,5 +1,5 @@
-// Hermes has no Intl.PluralRules. English is first, which makes its rule the default for
-// Maithili and Manipuri, for which CLDR has none.
+// Hermes has no Intl.PluralRules. CLDR has no rule for Maithili or Manipuri, for which i18next
+// falls back to one and other.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/as.js';

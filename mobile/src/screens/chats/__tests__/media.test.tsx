@@ -193,7 +193,7 @@ it('shares a pin that is chosen on the map', async () => {
   const location = { lat: 26.85, lng: 80.95 };
   const { server } = await renderChat();
 
-  await chooseAttachment('Choose on the map');
+  await chooseAttachment('Map');
   await moveMap(location, 15);
   await pressButton('Use this place');
 

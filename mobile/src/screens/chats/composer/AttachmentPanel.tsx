@@ -30,7 +30,7 @@ export function AttachmentPanel({
     { source: 'videoCamera', icon: 'video', tone: 'amber', label: t('messageTypes.video') },
     { source: 'document', icon: 'file-text', tone: 'purple', label: t('messageTypes.document') },
     { source: 'location', icon: 'map-pin', tone: 'green', label: t('messageTypes.location') },
-    { source: 'map', icon: 'map', tone: 'green', label: t('map.picker.title') },
+    { source: 'map', icon: 'map', tone: 'green', label: t('map.feed.showMap') },
   ];
   return (
     <View style={styles.panel}>

@@ -8,6 +8,7 @@ from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddle
 from aangan.account.page_router import router as deletion_page_router
 from aangan.account.router import router as account_router
 from aangan.account.sign_in_router import router as sign_in_router
+from aangan.admin.site import mount_admin_site
 from aangan.agreements.router import router as agreements_router
 from aangan.applications.router import router as applications_router
 from aangan.auth.router import router as auth_router
@@ -107,4 +108,5 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    mount_admin_site(app, engine, context)
     return app

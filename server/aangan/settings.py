@@ -32,7 +32,7 @@ class Settings(DatabaseSettings):
     broker_url: str = "redis://localhost:6379/0"
     # Holds the uploaded media. Every API process and the worker must see the same directory.
     data_directory: Path
-    # The address that receives users' reports.
+    # The address that receives users' reports and the appeals of suspended users.
     grievance_email: str
     socket_frames_per_second: PositiveInt = 20
 

@@ -7,6 +7,7 @@ from datetime import timedelta
 from celery import Celery
 from sqlalchemy import NullPool
 
+from aangan.account.tasks import erase_detached_accounts
 from aangan.agreements.tasks import end_overdue_agreements
 from aangan.auth.tasks import delete_stale_otp_records
 from aangan.context import AppContext
@@ -17,6 +18,7 @@ from aangan.kyc.tasks import delete_stale_kyc_rejections, poll_pending_kyc_attem
 from aangan.media.tasks import delete_unused_media
 from aangan.moderation.tasks import delete_expired_reports
 from aangan.notifications.tasks import deliver_pushes
+from aangan.operators.tasks import delete_stale_operator_records
 from aangan.outbox.tasks import deliver_mails
 from aangan.providers import Providers
 from aangan.settings import Settings
@@ -33,6 +35,8 @@ TASK_INTERVALS: dict[TaskFunction, timedelta] = {
     end_overdue_agreements: timedelta(hours=1),
     delete_stale_otp_records: timedelta(hours=1),
     delete_stale_kyc_rejections: timedelta(hours=1),
+    delete_stale_operator_records: timedelta(hours=1),
+    erase_detached_accounts: timedelta(hours=1),
     delete_expired_reports: timedelta(hours=1),
     delete_unused_media: timedelta(hours=1),
 }

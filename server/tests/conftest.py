@@ -13,6 +13,7 @@ from dev.database import create_temporary_database
 from dev.fakes import FakeMailSender, FakePushSender, FakeSmsSender
 from dev.kyc.provider import FakeKycProvider
 from dev.settings import DevSettings
+from tests.support.admin import create_operator_client
 from tests.support.chat import create_conversation
 from tests.support.clients import ApiClient
 from tests.support.factories import (
@@ -101,6 +102,11 @@ async def homeowner(app):
 @pytest.fixture
 async def professional(app):
     return await create_professional(app)
+
+
+@pytest.fixture
+async def operator(app):
+    return await create_operator_client(app)
 
 
 @pytest.fixture

@@ -1,7 +1,9 @@
+import logging
 import runpy
 import subprocess
 import sys
 from unittest.mock import AsyncMock
+from uuid import uuid4
 
 import pytest
 from uvicorn.config import STARTUP_FAILURE
@@ -47,6 +49,17 @@ async def test_production_app_has_no_dev_route(production_environment, path_pref
         response = await ApiClient(app).get(f"{path_prefix}/{phone_number}")
 
     assert parse_error(response) == (404, "not_found")
+
+
+async def test_production_log_omits_ids_of_operator_pages(production_environment, caplog):
+    caplog.set_level(logging.INFO, "aangan.production.middleware")
+    user_id = str(uuid4())
+
+    await ApiClient(load_production_app()).get(f"/admin/user/details/{user_id}")
+
+    [record] = [record for record in caplog.records if record.msg == "Request"]
+    assert record.status == 302
+    assert user_id not in record.route
 
 
 @pytest.mark.parametrize(

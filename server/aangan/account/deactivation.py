@@ -18,7 +18,7 @@ from aangan.professionals.service import sync_profile
 
 
 async def deactivate_account(session: AsyncSession, user: User) -> None:
-    """End the logins and pending business of a locked user whose `is_deactivated` is true."""
+    """End the logins, open jobs, applications and offers of a locked user who is not active."""
     owned_jobs = [
         job for job in await lock_related_jobs(session, user.id) if job.owner_id == user.id
     ]

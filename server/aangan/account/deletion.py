@@ -33,6 +33,13 @@ from aangan.models import (
 
 async def delete_account(context: AppContext, session: AsyncSession, user: User) -> None:
     """Erase the data of a locked user, commit `session`, and then delete the user's files."""
+    await erase_account(session, user)
+    await session.commit()
+    # If this step is interrupted, the delete_unused_media task completes it.
+    await delete_unreferenced_media(context, Media.owner_id == user.id)
+
+
+async def erase_account(session: AsyncSession, user: User) -> None:
     # Other users lock a job or conversation before they refer to this user, so this order
     # cannot deadlock with theirs.
     jobs = await lock_related_jobs(session, user.id)
@@ -43,9 +50,6 @@ async def delete_account(context: AppContext, session: AsyncSession, user: User)
     for statement in build_erasure_statements(user.id):
         await session.execute(statement, execution_options={"synchronize_session": False})
     await revoke_all_sessions(session, user.id)
-    await session.commit()
-    # If this step is interrupted, the delete_unused_media task completes it.
-    await delete_unreferenced_media(context, Media.owner_id == user.id)
 
 
 async def lock_related_jobs(session: AsyncSession, user_id: UUID) -> list[Job]:

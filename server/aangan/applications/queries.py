@@ -25,6 +25,13 @@ def build_pair_condition(user_id: UUID, other_user_id: UUID) -> ColumnElement[bo
     return Application.professional_id.in_(user_ids) & Job.owner_id.in_(user_ids)
 
 
+def build_applicant_condition(professional_id: UUID) -> ColumnElement[bool]:
+    """Match the applications that their applicant can see: of a removed job, only the hire."""
+    is_job_removed = Application.job.has(Job.removed_at.is_not(None))
+    is_hired = Application.status == ApplicationStatus.HIRED
+    return (Application.professional_id == professional_id) & (is_hired | ~is_job_removed)
+
+
 def select_applications(condition: ColumnElement[bool]) -> Select[Application]:
     return (
         select(Application)
@@ -40,10 +47,12 @@ def select_applications(condition: ColumnElement[bool]) -> Select[Application]:
 async def get_visible_application(
     session: AsyncSession, viewer: User, application_id: UUID
 ) -> Application:
-    application = await session.scalar(select_applications(Application.id == application_id))
-    if application and viewer.id in (application.professional_id, application.job.owner_id):
-        return application
-    raise NotFoundError("application", application_id)
+    is_visible = build_applicant_condition(viewer.id) | Application.job.has(owner_id=viewer.id)
+    statement = select_applications(Application.id == application_id).where(is_visible)
+    application = await session.scalar(statement)
+    if application is None:
+        raise NotFoundError("application", application_id)
+    return application
 
 
 async def lock_application(

@@ -38,7 +38,7 @@ async def fetch_application_page(
 async def list_own_applications(
     user: CurrentUser, session: Session, status: StatusFilter = None, cursor: str | None = None
 ) -> ApplicationPage:
-    condition = Application.professional_id == user.id
+    condition = queries.build_applicant_condition(user.id)
     return await fetch_application_page(session, user, condition, status, cursor)
 
 

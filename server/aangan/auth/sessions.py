@@ -23,9 +23,9 @@ AUTH_SESSION_STATEMENT = (
     .options(contains_eager(AuthSession.user))
 )
 # PostgreSQL evaluates the condition again after waiting for the lock, so it sees a change.
-LOCKING_AUTH_SESSION_STATEMENT = AUTH_SESSION_STATEMENT.where(
-    User.deleted_at.is_(None), User.detached_at.is_(None), ~User.is_suspended
-).with_for_update(key_share=True, of=User)
+LOCKING_AUTH_SESSION_STATEMENT = AUTH_SESSION_STATEMENT.where(User.is_active).with_for_update(
+    key_share=True, of=User
+)
 
 
 def load_jwt_key(settings: Settings) -> jwt.Key:

@@ -37,7 +37,7 @@ ALLOCATE_SEQUENCE_NUMBER_STATEMENT = (
     .returning(
         Conversation.last_sequence_number,
         ConversationMember.other_user_id,
-        User.deleted_at.is_not(None),
+        User.is_active,
         build_pair_blocked_condition(*MEMBER_IDS),
     )
 )
@@ -143,9 +143,9 @@ async def allocate_sequence_number(
     row = result.first()
     if row is None:
         raise NotFoundError("conversation", conversation_id)
-    sequence_number, recipient_id, is_recipient_deleted, is_blocked = row
-    if is_recipient_deleted:
-        raise ConflictError(ErrorCode.USER_DELETED, f"user {recipient_id} was deleted")
+    sequence_number, recipient_id, is_recipient_active, is_blocked = row
+    if not is_recipient_active:
+        raise ConflictError(ErrorCode.USER_DELETED, f"user {recipient_id} is not active")
     if is_blocked:
         raise ConflictError(ErrorCode.USER_BLOCKED, f"conversation {conversation_id} is blocked")
     return sequence_number, recipient_id

@@ -93,7 +93,7 @@ CONVERSATION_VIEW_STATEMENT: Select[*tuple[Any, ...]] = (
         (OtherMember.conversation_id == Conversation.id) & (OtherMember.user_id == User.id),
     )
     .outerjoin(ProfessionalProfile, ProfessionalProfile.user_id == User.id)
-    .outerjoin(Job, Job.id == Conversation.job_id)
+    .outerjoin(Job, (Job.id == Conversation.job_id) & Job.removed_at.is_(None))
     .outerjoin(
         Message,
         (Message.conversation_id == Conversation.id)

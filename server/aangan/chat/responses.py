@@ -36,7 +36,7 @@ def build_conversation_response(view: ConversationView) -> ConversationResponse:
             if view.other_kyc_status is None
             else view.other_kyc_status == KycStatus.VERIFIED,
         ),
-        job_id=view.conversation.job_id,
+        job_id=view.conversation.job_id if view.job_title else None,
         job_title=view.job_title,
         latest_agreement_id=view.latest_agreement_id,
         last_message=build_message_response(view.last_message) if view.last_message else None,
@@ -45,5 +45,5 @@ def build_conversation_response(view: ConversationView) -> ConversationResponse:
         read_sequence_number=view.member.read_sequence_number,
         other_read_sequence_number=view.other_read_sequence_number,
         is_blocked_by_me=view.is_blocked_by_viewer,
-        can_send=not view.is_pair_blocked and view.other_user.deleted_at is None,
+        can_send=not view.is_pair_blocked and view.other_user.is_active,
     )

@@ -100,7 +100,7 @@ class ConversationResponse(Schema):
     other_read_sequence_number: int
     is_blocked_by_me: bool
     can_send: bool
-    """False if either member blocked the other, or the other account was deleted."""
+    """False if either member blocked the other, or the other account is no longer active."""
 
 
 class ConversationPage(PageResponse[ConversationResponse]):

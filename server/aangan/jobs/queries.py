@@ -89,7 +89,7 @@ async def get_visible_job(session: AsyncSession, viewer: User, job_id: UUID) -> 
         raise NotFoundError("job", job_id)
     if job.owner_id == viewer.id:
         return JobView(job, has_applications=await has_applications(session, job))
-    if job.removed_at or job.owner.is_deactivated:
+    if job.removed_at or not job.owner.is_active:
         raise NotFoundError("job", job_id)
 
     profile = await session.get(ProfessionalProfile, viewer.id)

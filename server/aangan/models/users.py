@@ -2,8 +2,9 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, func
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, func
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aangan.clock import get_current_time
@@ -61,9 +62,14 @@ class User(Record):
     # A deleted account keeps its row, because messages and signed agreements refer to it.
     deleted_at: Mapped[datetime | None]
 
-    @property
-    def is_deactivated(self) -> bool:
-        return self.is_suspended or self.detached_at is not None
+    @hybrid_property
+    def is_active(self) -> bool:
+        return self.deleted_at is None and self.detached_at is None and not self.is_suspended
+
+    @is_active.inplace.expression
+    @classmethod
+    def _build_is_active_expression(cls) -> ColumnElement[bool]:
+        return cls.deleted_at.is_(None) & cls.detached_at.is_(None) & ~cls.is_suspended
 
     @property
     def photo_url(self) -> str | None:

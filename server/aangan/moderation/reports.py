@@ -7,9 +7,10 @@ from aangan.chat.queries import SequenceRange, find_conversation, list_messages
 from aangan.chat.responses import build_message_response
 from aangan.database import acquire_advisory_lock
 from aangan.errors import ConflictError, ErrorCode, NotFoundError
-from aangan.models import Job, OutboxMail, Report, ReportMedia, User
+from aangan.models import Job, OutboxMail, ProfessionalProfile, Report, ReportMedia, User
 from aangan.moderation.mail import render_report_mail
 from aangan.moderation.schemas import JobSnapshot, ReportEvidence, ReportRequest
+from aangan.professionals.schemas import PublicProfile
 from aangan.rate_limit import RateLimit, check_rate_limit
 from aangan.schemas.fields import PartyResponse
 from aangan.settings import Settings
@@ -35,6 +36,7 @@ async def create_report(
     report = Report(
         **request.model_dump(by_alias=False),
         reporter_id=reporter.id,
+        target_phone_hash=target.phone_hash,
         evidence=evidence.model_dump(mode="json"),
     )
     session.add(report)
@@ -68,7 +70,13 @@ async def collect_evidence(
         if job is None or job.owner_id not in (reporter.id, target.id):
             raise NotFoundError("job", job_id)
         evidence.job = JobSnapshot.model_validate(job)
+    if profile := await session.get(ProfessionalProfile, target.id):
+        evidence.profile = PublicProfile.model_validate(profile)
     if conversation := await find_conversation(session, reporter.id, target.id):
         page = await list_messages(session, conversation.id, SequenceRange())
-        evidence.messages = [build_message_response(message) for message in page.items]
+        # Operators see no pin, so the copy omits shared locations.
+        evidence.messages = [
+            build_message_response(message).model_copy(update={"location": None})
+            for message in page.items
+        ]
     return evidence

@@ -5,6 +5,8 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from aangan.chat.schemas import MessageResponse
+from aangan.models import Category, PayPeriod
+from aangan.professionals.schemas import PublicProfile
 from aangan.schemas.base import PageResponse, Schema
 from aangan.schemas.fields import PartyResponse
 from aangan.schemas.text import MULTILINE, SINGLE_LINE
@@ -38,9 +40,17 @@ class ReportResponse(Schema):
 
 
 class JobSnapshot(Schema):
+    """Reports stored before revision 0005 lack the fields that have a default."""
+
     id: UUID
     title: str
     description: str
+    category: Category | None = None
+    skills: list[str] = Field(default_factory=list)
+    budget_min: int | None = None
+    budget_max: int | None = None
+    pay_period: PayPeriod | None = None
+    area_label: str | None = None
 
 
 class ReportEvidence(Schema):
@@ -49,4 +59,5 @@ class ReportEvidence(Schema):
     reporter: PartyResponse
     target: PartyResponse
     job: JobSnapshot | None
+    profile: PublicProfile | None = None
     messages: list[MessageResponse]

@@ -100,7 +100,7 @@ async def get_visible_professional(
 ) -> VisibleProfessional:
     """Return a professional who is in contact with the viewer, or whose radius reaches them."""
     profile = await session.get(ProfessionalProfile, professional_id)
-    if profile is None or profile.user.role != Role.PROFESSIONAL or profile.user.is_deactivated:
+    if profile is None or profile.user.role != Role.PROFESSIONAL or not profile.user.is_active:
         raise NotFoundError("professional", professional_id)
     if viewer.id == professional_id:
         return VisibleProfessional(profile, None)

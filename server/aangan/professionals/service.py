@@ -24,7 +24,7 @@ def sync_search_columns(profile: ProfessionalProfile) -> None:
     assign_cell(profile, profile.user.require_location())
     profile.is_searchable = (
         profile.user.role == Role.PROFESSIONAL
-        and not profile.user.is_deactivated
+        and profile.user.is_active
         and profile.is_complete
         and profile.is_looking_for_work
     )

@@ -1,4 +1,4 @@
-"""Fills an empty dev database with homeowners, professionals, jobs, applications and chats."""
+"""Fills an empty dev database with homeowners, professionals, jobs, chats and reports."""
 
 import random
 from itertools import count
@@ -23,6 +23,7 @@ from dev.seed.conversations import ConversationSeeder
 from dev.seed.hires import create_ended_hire, create_running_hire
 from dev.seed.job_templates import APPLICATION_NOTES, JOB_TEMPLATES, JobTemplate
 from dev.seed.jobs import create_template_job
+from dev.seed.moderation import create_dev_operator, create_reports
 
 PROFESSIONALS_PER_CATEGORY = 3
 JOBS_PER_HOMEOWNER = 3
@@ -110,10 +111,11 @@ class CitySeeder:
 
 
 async def seed_database(settings: Settings) -> None:
-    """Seed the database unless it already has users."""
+    """Create the operator, and seed the database unless it already has users."""
     engine = create_engine(settings.database_url, poolclass=NullPool)
     session_factory = create_session_factory(engine)
     async with session_factory.begin() as session:
+        await create_dev_operator(session)
         if await session.scalar(select(exists(User))):
             return
         city_seeders = [CitySeeder(session, settings, city) for city in CITIES]
@@ -122,3 +124,4 @@ async def seed_database(settings: Settings) -> None:
     # Uploads and messages commit their own transactions, so they follow the users' commit.
     for seeder in city_seeders:
         await ConversationSeeder(session_factory, settings, seeder.users_by_number).create_records()
+    await create_reports(session_factory, settings, city_seeders[-1].users_by_number)

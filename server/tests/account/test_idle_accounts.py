@@ -1,11 +1,22 @@
 from datetime import timedelta
 
+import pytest
+
+from aangan.account.tasks import erase_detached_accounts
 from aangan.chat.sockets import CloseCode
+from aangan.models import DeviceToken
+from tests.support.chat import get_conversation
 from tests.support.clients import parse_error, parse_success
+from tests.support.deletion_page import DeletionPage
 from tests.support.factories import request_code, sign_in
-from tests.support.otp import derive_incorrect_code, post_code
-from tests.support.records import capture_statements
-from tests.support.requests import get_agreement_status, get_application_state, list_ids
+from tests.support.otp import PHONE_NUMBER, derive_incorrect_code, post_code
+from tests.support.records import capture_statements, count_rows
+from tests.support.requests import (
+    get_agreement_status,
+    get_application_state,
+    list_ids,
+    register_device_token,
+)
 
 IDLE_PERIOD = timedelta(days=90)
 
@@ -138,3 +149,40 @@ async def test_signed_agreement_outlives_detachment(
     await reassign_number(app, clock, homeowner)
 
     assert await get_agreement_status(professional, signed_agreement) == "accepted"
+
+
+async def test_detachment_deletes_device_tokens(app, context, clock, homeowner):
+    await register_device_token(homeowner, "old-phone")
+
+    await reassign_number(app, clock, homeowner)
+
+    assert await count_rows(context, DeviceToken) == 0
+
+
+async def test_detachment_closes_open_jobs(app, clock, homeowner, professional, application):
+    await reassign_number(app, clock, homeowner)
+
+    assert await get_application_state(professional, application) == ("rejected", "job_closed")
+
+
+@pytest.mark.parametrize(("age_days", "expected_name"), [(179, "Ananya Rao"), (180, None)])
+async def test_detached_account_is_erased_after_180_days(
+    app, context, clock, homeowner, professional, conversation, age_days, expected_name
+):
+    await reassign_number(app, clock, homeowner)
+    clock.shift(timedelta(days=age_days))
+
+    await erase_detached_accounts(context)
+
+    other_party = (await get_conversation(professional, conversation))["otherParty"]
+    assert other_party["displayName"] == expected_name
+
+
+async def test_web_page_deletes_idle_account_without_revealing_it(app, clock, homeowner):
+    clock.shift(IDLE_PERIOD)
+    page = DeletionPage(app)
+
+    steps = await page.submit_all_steps(homeowner.phone_number)
+
+    assert steps == await page.submit_all_steps(PHONE_NUMBER)
+    assert parse_error(await homeowner.get("/me")) == (401, "not_authenticated")

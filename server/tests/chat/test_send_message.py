@@ -8,6 +8,7 @@ from aangan.chat import messages
 from aangan.clock import get_current_time
 from aangan.models import User
 from tests.support.chat import build_message, get_conversation, list_messages, upload_media
+from tests.support.database_faults import fail_inserts
 from tests.support.factories import HOME_LOCATION, create_homeowner
 
 CLIENT_MESSAGE_ID = str(uuid4())
@@ -176,6 +177,19 @@ async def test_failed_transaction_is_retryable_and_stores_nothing(
 
     assert (error["code"], error["isRetryable"]) == ("internal_error", True)
     assert await list_messages(homeowner, conversation) == []
+
+
+@pytest.mark.parametrize(
+    ("condition_name", "expected_code"),
+    [("disk_full", "storage_full"), ("admin_shutdown", "service_unavailable")],
+)
+async def test_database_fault_is_retryable_and_has_its_code(
+    database_url, homeowner_socket, conversation, condition_name, expected_code
+):
+    async with fail_inserts(database_url, "messages", condition_name):
+        error = await homeowner_socket.send_refused_message(conversation)
+
+    assert (error["code"], error["isRetryable"]) == (expected_code, True)
 
 
 async def test_non_member_cannot_send(app, connect_socket, conversation):

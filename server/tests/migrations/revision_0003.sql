@@ -30,3 +30,16 @@ SELECT gen_random_uuid(), CASE WHEN has_job THEN applications.id END,
     CASE WHEN has_job THEN job_id END, owner_id, professional_id, title, category, 11000, 'month',
     '{1,2}', 2.5, '{7}', 12, current_date - 60, '', 'accepted', 1, now(), now(), now()
 FROM applications JOIN jobs ON jobs.id = job_id, unnest(ARRAY[true, false]) AS has_job;
+
+-- A report about the homeowner's job, from a time that would make both accounts idle.
+UPDATE users SET phone_hash = role, created_at = now() - interval '100 days';
+
+INSERT INTO reports (id, reporter_id, target_user_id, reason, note, evidence, created_at)
+SELECT gen_random_uuid(), reporter.id, target.id, 'fraud', '', jsonb_build_object(
+    'reporter', jsonb_build_object('id', reporter.id, 'displayName', 'Asha Rao', 'photoUrl', NULL),
+    'target', jsonb_build_object('id', target.id, 'displayName', 'Asha Rao', 'photoUrl', NULL),
+    'job', jsonb_build_object('id', gen_random_uuid(), 'title', 'Cook', 'description', 'Pay a fee'),
+    'messages', jsonb_build_array()
+), target.created_at
+FROM users AS reporter, users AS target
+WHERE reporter.role = 'professional' AND target.role = 'homeowner';

@@ -7,8 +7,9 @@ from aangan.moderation.reports import REPORT_LIMIT
 from aangan.outbox.tasks import deliver_mails
 from tests.support.chat import block_user, request_report
 from tests.support.clients import parse_error, parse_success
-from tests.support.factories import create_homeowner
+from tests.support.factories import HOME_LOCATION, create_homeowner
 from tests.support.records import execute_statement
+from tests.support.requests import delete_account
 
 
 async def get_evidence(context):
@@ -45,6 +46,32 @@ async def test_reported_job_is_copied(context, homeowner, professional, job):
     parse_success(await request_report(professional, homeowner, jobId=job["id"]))
 
     assert (await get_evidence(context))["job"]["description"] == job["description"]
+
+
+async def test_job_copy_outlives_its_owner(context, homeowner, professional, job):
+    parse_success(await request_report(professional, homeowner, jobId=job["id"]))
+
+    await delete_account(homeowner)
+
+    assert (await get_evidence(context))["job"]["budgetMax"] == job["budgetMax"]
+
+
+async def test_profile_copy_outlives_its_owner(context, homeowner, professional):
+    parse_success(await request_report(homeowner, professional))
+
+    await delete_account(professional)
+
+    assert (await get_evidence(context))["profile"]["skills"] == ["south_indian"]
+
+
+async def test_snapshot_omits_shared_location(
+    context, homeowner, professional, homeowner_socket, conversation
+):
+    await homeowner_socket.send_message(conversation, type="location", location=HOME_LOCATION)
+
+    parse_success(await request_report(professional, homeowner))
+
+    assert (await get_evidence(context))["messages"][0]["location"] is None
 
 
 async def test_job_of_third_user_is_refused(app, professional, job):

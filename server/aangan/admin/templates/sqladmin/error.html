@@ -1,0 +1,1 @@
+{% extends "error.html.jinja" %}

@@ -1,0 +1,1 @@
+{% extends "login.html.jinja" %}

@@ -29,6 +29,7 @@ const APPEARANCES: Partial<Record<NotificationKind, Appearance>> = {
   message: { icon: 'message-circle', tone: 'blue' },
   kyc_result: { icon: 'check-decagram', tone: 'blue' },
   job_alert: { icon: 'briefcase', tone: 'green' },
+  job_removed: { icon: 'slash', tone: 'red' },
   job_expiring: { icon: 'clock', tone: 'amber' },
 };
 

@@ -7,7 +7,7 @@ from aangan.account.deactivation import deactivate_account
 from aangan.auth.activity import is_account_idle, record_activity
 from aangan.auth.otp import consume_code
 from aangan.auth.phone import compute_keyed_hash
-from aangan.auth.sessions import create_session_token
+from aangan.auth.sessions import create_session_token, revoke_all_sessions
 from aangan.clock import get_current_time
 from aangan.context import AppContext
 from aangan.errors import ConflictError, ErrorCode, ForbiddenError
@@ -51,7 +51,13 @@ async def resolve_account(
     user = await lock_user_by_phone_hash(session, phone_hash)
     if user is None:
         return await create_user(session, phone_hash)
-    if is_account_owner or user.role is None or not is_account_idle(user):
+    if not is_account_idle(user):
+        return user
+    if user.role is None:
+        # The account is empty, but a previous holder's login would see what the new one adds.
+        await revoke_all_sessions(session, user.id)
+        return user
+    if is_account_owner:
         return user
     if is_account_owner is None:
         raise ConflictError(

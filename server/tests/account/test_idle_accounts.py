@@ -80,6 +80,15 @@ async def test_account_without_onboarding_is_never_idle(app, clock):
     assert (await sign_in(app, first_client.phone_number)).user_id == first_client.user_id
 
 
+async def test_previous_holder_without_onboarding_loses_login(app, clock):
+    previous_holder = await sign_in(app)
+    clock.shift(IDLE_PERIOD)
+
+    await sign_in(app, previous_holder.phone_number)
+
+    assert parse_error(await previous_holder.get("/me")) == (401, "not_authenticated")
+
+
 async def test_request_counts_as_activity(app, clock, homeowner):
     clock.shift(IDLE_PERIOD)
     await homeowner.get_json("/me")

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.agreements.queries import find_sent_agreement, find_signed_agreement, lock_agreement
@@ -53,11 +54,15 @@ def check_start_date(agreement: Agreement) -> None:
         )
 
 
-async def check_amendment_allowed(session: AsyncSession, agreement: Agreement) -> None:
+async def check_amendment_allowed(
+    session: AsyncSession, agreement: Agreement, professional: User
+) -> None:
     if agreement.end_date is not None:
         raise ConflictError(
             ErrorCode.AGREEMENT_ENDED, f"agreement {agreement.id} has end_date {agreement.end_date}"
         )
+    if not professional.is_active:
+        raise ConflictError(ErrorCode.USER_DELETED, f"user {professional.id} is not active")
     if await is_pair_blocked(session, agreement.homeowner_id, agreement.professional_id):
         raise ConflictError(
             ErrorCode.USER_BLOCKED, f"A block separates the parties of agreement {agreement.id}"
@@ -66,7 +71,7 @@ async def check_amendment_allowed(session: AsyncSession, agreement: Agreement) -
 
 async def check_offer_allowed(session: AsyncSession, application: Application) -> None:
     if signed_agreement := await find_signed_agreement(session, application.id):
-        await check_amendment_allowed(session, signed_agreement)
+        await check_amendment_allowed(session, signed_agreement, application.professional.user)
     else:
         check_job_status(application.job, JobStatus.OPEN)
         check_application_active(application)
@@ -216,6 +221,10 @@ async def mark_agreement_accepted(session: AsyncSession, agreement: Agreement, j
     agreement.professional_signed_at = get_current_time()
     agreement.area_label = job.area_label
     agreement.address_line = job.address_line
+    # A remaining draft predates the signed terms, so an amendment must not start from it.
+    await session.execute(
+        delete(Agreement).filter_by(hire_id=agreement.hire_id, status=AgreementStatus.DRAFT)
+    )
     await notify_other_party(
         session, agreement, agreement.professional_id, NotificationKind.AGREEMENT_ACCEPTED
     )
@@ -226,7 +235,8 @@ async def supersede_signed_agreement(
 ) -> None:
     # An amendment can reschedule a visit or postpone the first day, but not restart the service.
     start_date = agreement.hire_start_date
-    if start_date and start_date <= get_current_date_in_india() and not amendment.is_single_visit:
+    is_continuous = not (agreement.is_single_visit or amendment.is_single_visit)
+    if is_continuous and start_date and start_date <= get_current_date_in_india():
         amendment.hire_start_date = start_date
     agreement.status = AgreementStatus.SUPERSEDED
     # uq_agreements_accepted requires this update to precede the amendment's.

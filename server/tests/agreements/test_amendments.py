@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.admin import restore_user, suspend_user
 from tests.support.chat import block_user
 from tests.support.clients import parse_error, parse_success
 from tests.support.factories import accept_agreement, create_draft, create_sent_agreement
@@ -111,3 +112,41 @@ async def test_superseded_signed_version_survives_deletion(
     await delete_account(homeowner)
 
     assert await get_agreement_status(professional, signed_agreement) == "superseded"
+
+
+async def test_amendment_is_refused_while_professional_is_suspended(
+    operator, homeowner, professional, draft
+):
+    await suspend_user(operator, professional)
+
+    assert parse_error(await request_sending(homeowner, draft)) == (409, "user_deleted")
+
+
+async def test_restored_professional_can_be_sent_amendment(
+    operator, homeowner, professional, draft
+):
+    await suspend_user(operator, professional)
+    await restore_user(operator, professional)
+
+    assert parse_success(await request_sending(homeowner, draft))["status"] == "sent"
+
+
+async def test_draft_from_before_hire_cannot_be_sent(
+    homeowner, professional, application, sent_agreement
+):
+    draft = await create_draft(homeowner, application, salary=9000)
+
+    await accept_agreement(professional, sent_agreement)
+
+    assert parse_error(await request_sending(homeowner, draft)) == (404, "not_found")
+
+
+async def test_draft_from_before_accepted_amendment_is_not_linked(
+    homeowner, professional, application, amendment
+):
+    await create_draft(homeowner, application, salary=9000)
+
+    await accept_agreement(professional, amendment)
+
+    applicant = await homeowner.get_json(f"/applications/{application['id']}")
+    assert applicant["draftAgreementId"] is None

@@ -59,6 +59,21 @@ async def test_visit_counts_as_one_day(clock, homeowner, professional):
     assert (await get_reputation(professional))["serviceDays"] == 1
 
 
+async def test_monthly_amendment_of_visit_starts_service(
+    clock, homeowner, professional, application
+):
+    terms = {"payPeriod": "visit", "startDate": format_date(0)}
+    await accept_agreement(
+        professional, await create_sent_agreement(homeowner, application, **terms)
+    )
+    clock.shift(timedelta(days=100))
+
+    amendment = await create_sent_agreement(homeowner, application, startDate=format_date(0))
+    await accept_agreement(professional, amendment)
+
+    assert (await get_reputation(professional))["serviceDays"] == 1
+
+
 async def test_search_and_applicant_cards_show_reputation(homeowner, job, signed_agreement):
     [search_result] = await homeowner.list_items("/professionals")
     [application] = await homeowner.list_items(f"/jobs/{job['id']}/applications")

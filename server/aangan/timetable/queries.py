@@ -20,6 +20,7 @@ async def list_job_clashes(session: AsyncSession, professional: User, job: Job) 
     return await list_week_agreements(
         session,
         professional,
+        Agreement.job_id.is_distinct_from(job.id),
         ~Agreement.is_single_visit,
         build_overlap_condition(Agreement.week_minutes, job_minutes.scalar_subquery()),
     )

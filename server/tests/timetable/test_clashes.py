@@ -107,3 +107,7 @@ async def test_homeowner_sees_no_clashes(homeowner, professional, signed_agreeme
     offer = await create_offer(homeowner, professional)
 
     assert await list_clash_ids(homeowner, "agreements", offer) == []
+
+
+async def test_job_does_not_clash_with_own_hire(professional, job, signed_agreement):
+    assert await list_clash_ids(professional, "jobs", job) == []

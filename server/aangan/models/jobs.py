@@ -2,7 +2,15 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, case, type_coerce
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    bindparam,
+    case,
+    type_coerce,
+)
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -80,7 +88,9 @@ class Job(GeohashCellMixin, WeekMinutesMixin, Record):
     @effective_status.inplace.expression
     @classmethod
     def _build_effective_status_expression(cls) -> ColumnElement[JobStatus]:
-        is_overdue = (cls.status == JobStatus.OPEN) & (cls.expires_at <= get_current_time())
+        # Evaluated at each execution, so that a condition can be built once.
+        now = bindparam(None, callable_=get_current_time, type_=cls.expires_at.type)
+        is_overdue = (cls.status == JobStatus.OPEN) & (cls.expires_at <= now)
         return type_coerce(
             case((is_overdue, JobStatus.EXPIRED.value), else_=cls.status), cls.status.type
         )

@@ -1,12 +1,10 @@
-from sqlalchemy import delete, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.clock import get_current_time
 from aangan.hiring.service import end_job
 from aangan.models import Job, JobStatus, Notification, NotificationKind
 from aangan.notifications.service import send_notification
-
-ADVERTISEMENT_KINDS = (NotificationKind.JOB_ALERT, NotificationKind.JOB_INVITATION)
 
 
 async def remove_job(session: AsyncSession, job: Job) -> bool:
@@ -26,7 +24,4 @@ async def remove_job(session: AsyncSession, job: Job) -> bool:
 async def unlink_notifications(session: AsyncSession, job: Job) -> None:
     """Remove the job from other users' notifications, which would otherwise show its title."""
     condition = (Notification.job_id == job.id) & (Notification.user_id != job.owner_id)
-    await session.execute(
-        delete(Notification).where(condition, Notification.kind.in_(ADVERTISEMENT_KINDS))
-    )
     await session.execute(update(Notification).where(condition).values(job_id=None))

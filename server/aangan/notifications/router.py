@@ -2,7 +2,7 @@ from fastapi import APIRouter, BackgroundTasks
 
 from aangan.auth.dependencies import CurrentAuthSession, CurrentUser
 from aangan.dependencies import Context, Session
-from aangan.notifications import push, service
+from aangan.notifications import push, queries, service
 from aangan.notifications.responses import build_notification_response
 from aangan.notifications.schemas import DeviceTokenRequest, MarkReadRequest, NotificationPage
 
@@ -13,11 +13,11 @@ router = APIRouter(tags=["notifications"])
 async def list_notifications(
     user: CurrentUser, session: Session, cursor: str | None = None
 ) -> NotificationPage:
-    page = await service.list_notifications(session, user, cursor)
+    page = await queries.list_notifications(session, user, cursor)
     return NotificationPage(
         items=[build_notification_response(item, user.language) for item in page.items],
         next_cursor=page.next_cursor,
-        unread_count=await service.count_unread_notifications(session, user),
+        unread_count=await queries.count_unread_notifications(session, user),
     )
 
 

@@ -1,14 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.events.schemas import NotificationEvent
 from aangan.events.service import publish_event
 from aangan.models import Notification, User
 from aangan.notifications.push import enqueue_pushes
-from aangan.notifications.responses import NOTIFICATION_LOAD_OPTIONS
-from aangan.pagination import Page, fetch_newest_page
 
 
 async def send_notification(session: AsyncSession, notification: Notification) -> None:
@@ -26,22 +24,6 @@ async def announce_notification(
     await publish_event(
         session, NotificationEvent(user_ids=[user_id], notification_id=notification_id)
     )
-
-
-async def list_notifications(
-    session: AsyncSession, user: User, cursor: str | None
-) -> Page[Notification]:
-    statement = (
-        select(Notification)
-        .where(Notification.user_id == user.id)
-        .options(*NOTIFICATION_LOAD_OPTIONS)
-    )
-    return await fetch_newest_page(session, Notification, statement, cursor)
-
-
-async def count_unread_notifications(session: AsyncSession, user: User) -> int:
-    statement = select(func.count()).where(Notification.user_id == user.id, ~Notification.is_read)
-    return (await session.execute(statement)).scalar_one()
 
 
 async def mark_notifications_read(

@@ -1,5 +1,6 @@
 from functools import partial
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -7,6 +8,7 @@ from aangan.context import AppContext
 from aangan.models import DeviceToken, Notification, OutboxPush
 from aangan.notifications.bulk import enqueue_deferred_pushes
 from aangan.notifications.push import PUSH_TOPICS
+from aangan.notifications.queries import IS_VISIBLE
 from aangan.notifications.responses import NOTIFICATION_LOAD_OPTIONS, build_notification_response
 from aangan.outbox.service import deliver_due_records
 from aangan.providers.push import PushPayload, PushSender
@@ -24,12 +26,15 @@ async def deliver_push(sender: PushSender | None, session: AsyncSession, push: O
     if sender is None:
         return
     device_token = await session.get_one(DeviceToken, push.device_token_id)
-    notification = await session.get_one(
-        Notification,
-        push.notification_id,
-        options=[*NOTIFICATION_LOAD_OPTIONS, joinedload(Notification.user)],
+    notification = await session.scalar(
+        select(Notification)
+        .where(Notification.id == push.notification_id, IS_VISIBLE)
+        .options(*NOTIFICATION_LOAD_OPTIONS, joinedload(Notification.user))
     )
-    if PUSH_TOPICS[notification.kind] in notification.user.disabled_push_topics:
+    if (
+        notification is None
+        or PUSH_TOPICS[notification.kind] in notification.user.disabled_push_topics
+    ):
         return
     if push.failed_attempt_count > 0:
         # The previous attempt may have failed because the token's registration did.

@@ -52,7 +52,7 @@ async def test_applicant_lists_omit_removed_job(
     assert job["id"] not in text
 
 
-async def test_alerts_for_removed_job_are_deleted(context, professional, remove_job):
+async def test_alerts_for_removed_job_are_hidden(context, professional, remove_job):
     await send_job_alerts(context)
     assert await list_notification_kinds(professional) == ["job_alert"]
 

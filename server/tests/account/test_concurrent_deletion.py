@@ -10,10 +10,17 @@ from aangan.chat.schemas import MessageSendRequest
 from aangan.errors import NotAuthenticatedError
 from aangan.media import service as media_service
 from aangan.models import Agreement, Conversation, Job, Media
-from tests.support.chat import build_message, list_stored_files, request_report, request_upload
+from tests.support.chat import (
+    build_message,
+    list_stored_files,
+    request_conversation,
+    request_report,
+    request_upload,
+)
 from tests.support.clients import parse_error, parse_success
 from tests.support.concurrency import run_concurrently, wait_for_blocked_transaction
 from tests.support.factories import HOME_LOCATION, build_job_body, request_code
+from tests.support.hires import end_agreement
 from tests.support.otp import post_code
 from tests.support.records import count_rows, dump_database
 from tests.support.requests import delete_account
@@ -99,6 +106,30 @@ async def test_concurrent_report_finds_no_job(homeowner, professional, job, run_
     request = request_report(professional, homeowner, jobId=job["id"])
 
     assert parse_error(await run_during_deletion(homeowner, request)) == (404, "not_found")
+
+
+async def test_concurrent_first_conversation_finds_no_user(
+    homeowner, professional, application, run_during_deletion
+):
+    request = request_conversation(professional, homeowner)
+
+    assert parse_error(await run_during_deletion(homeowner, request)) == (404, "not_found")
+
+
+async def test_concurrent_conversation_link_finds_no_job(
+    homeowner, professional, conversation, application, run_during_deletion
+):
+    request = request_conversation(professional, homeowner, jobId=application["jobId"])
+
+    assert parse_error(await run_during_deletion(homeowner, request)) == (404, "not_found")
+
+
+async def test_concurrent_ending_ends_agreement(
+    homeowner, professional, signed_agreement, run_during_deletion
+):
+    request = end_agreement(professional, signed_agreement)
+
+    assert (await run_during_deletion(homeowner, request))["status"] == "ended"
 
 
 async def test_upload_in_progress_leaves_no_file(context, settings, monkeypatch, homeowner):

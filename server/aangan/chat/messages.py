@@ -18,7 +18,12 @@ from aangan.events.schemas import MessageEvent, ReadEvent, TypingEvent
 from aangan.events.service import PUBLISH_EXPRESSION, publish_event
 from aangan.media.queries import get_attachable_media
 from aangan.models import Conversation, ConversationMember, MediaKind, Message, MessageType, User
-from aangan.notifications.messages import mark_message_notification_read, send_message_notification
+from aangan.notifications.messages import (
+    RENEWAL_CTE,
+    build_renewal_parameters,
+    mark_message_notification_read,
+)
+from aangan.notifications.service import announce_notification
 
 IS_CALLER_MEMBERSHIP = (ConversationMember.conversation_id == bindparam("target_id")) & (
     ConversationMember.user_id == bindparam("caller_id")
@@ -44,7 +49,8 @@ ALLOCATE_SEQUENCE_NUMBER_STATEMENT = (
 INSERT_MESSAGE_STATEMENT = (
     insert(Message)
     .on_conflict_do_nothing(index_elements=[Message.sender_id, Message.client_message_id])
-    .returning(PUBLISH_EXPRESSION)
+    .add_cte(RENEWAL_CTE)
+    .returning(PUBLISH_EXPRESSION, select(RENEWAL_CTE.c.id).label("notification_id"))
 )
 LOCK_CONVERSATION_STATEMENT = (
     select(Conversation.last_sequence_number)
@@ -52,16 +58,18 @@ LOCK_CONVERSATION_STATEMENT = (
     .where(IS_CALLER_MEMBERSHIP)
     .with_for_update(key_share=True, of=Conversation)
 )
-SET_READ_TIME_STATEMENT = (
+SET_READ_TIME_CTE = (
     update(Message)
     .where(IS_CALLER_MEMBERSHIP, IS_UNREAD_BY_MEMBER)
     .where(Message.sequence_number <= bindparam("position"))
     .values(read_at=bindparam("now"))
+    .cte("read_messages")
 )
 ADVANCE_READ_POSITION_STATEMENT = (
     update(ConversationMember)
     .where(IS_CALLER_MEMBERSHIP, ConversationMember.read_sequence_number < bindparam("position"))
     .values(read_sequence_number=bindparam("position"))
+    .add_cte(SET_READ_TIME_CTE)
     .returning(ConversationMember.other_user_id)
 )
 HAS_UNREAD_STATEMENT = select(exists().where(IS_CALLER_MEMBERSHIP, IS_UNREAD_BY_MEMBER))
@@ -126,8 +134,7 @@ async def store_message(
     event = MessageEvent(
         user_ids=[recipient_id, sender_id], message_id=message.id, origin_socket_id=origin_socket_id
     )
-    await insert_and_publish(session, message, event)
-    await send_message_notification(session, message, recipient_id)
+    await insert_message(session, message, recipient_id, event)
     return message
 
 
@@ -151,17 +158,27 @@ async def allocate_sequence_number(
     return sequence_number, recipient_id
 
 
-async def insert_and_publish(session: AsyncSession, message: Message, event: MessageEvent) -> None:
-    """Insert `message` and publish `event` in one round trip, without the ORM's unit of work."""
+async def insert_message(
+    session: AsyncSession, message: Message, recipient_id: UUID, event: MessageEvent
+) -> None:
+    """Insert `message`, publish `event` and renew the notification in one round trip."""
     values = {column.key: getattr(message, column.key) for column in Message.__table__.columns}
     connection = await session.connection()
     result = await connection.execute(
-        INSERT_MESSAGE_STATEMENT, {**values, "event_json": event.model_dump_json()}
+        INSERT_MESSAGE_STATEMENT,
+        {
+            **values,
+            **build_renewal_parameters(message, recipient_id),
+            "event_json": event.model_dump_json(),
+        },
     )
-    if result.first() is None:
+    row = result.first()
+    if row is None:
         raise ConflictError(
             ErrorCode.ID_CONFLICT, f"client_message_id {message.client_message_id} is in use"
         )
+    if row.notification_id is not None:
+        await announce_notification(session, row.notification_id, recipient_id)
 
 
 async def mark_messages_read(session: AsyncSession, reader_id: UUID, request: ReadPosition) -> None:
@@ -174,12 +191,14 @@ async def mark_messages_read(session: AsyncSession, reader_id: UUID, request: Re
     if last_sequence_number is None:
         raise NotFoundError("conversation", conversation_id)
     position = min(request.sequence_number, last_sequence_number)
-    parameters["position"] = position
-    await connection.execute(SET_READ_TIME_STATEMENT, {**parameters, "now": get_current_time()})
-    sender_id = await connection.scalar(ADVANCE_READ_POSITION_STATEMENT, parameters)
+    sender_id = await connection.scalar(
+        ADVANCE_READ_POSITION_STATEMENT,
+        {**parameters, "position": position, "now": get_current_time()},
+    )
     if sender_id is None:
         return
-    if not await connection.scalar(HAS_UNREAD_STATEMENT, parameters):
+    is_last_position = position == last_sequence_number
+    if is_last_position or not await connection.scalar(HAS_UNREAD_STATEMENT, parameters):
         await mark_message_notification_read(session, reader_id, conversation_id)
     await publish_event(
         session,

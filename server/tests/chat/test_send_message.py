@@ -171,7 +171,7 @@ async def test_failed_transaction_is_retryable_and_stores_nothing(
     async def raise_connection_error(*_):
         raise ConnectionResetError
 
-    monkeypatch.setattr(messages, "send_message_notification", raise_connection_error)
+    monkeypatch.setattr(messages, "announce_notification", raise_connection_error)
 
     error = await homeowner_socket.send_refused_message(conversation)
 

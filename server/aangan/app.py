@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -84,9 +85,12 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
 
     @asynccontextmanager
     async def lifespan(_: FastAPI) -> AsyncIterator[None]:
+        # A full collection that scans the objects of every module stalls all requests for 0.1 s.
+        gc.freeze()
         async with dispatcher.run_tasks():
             yield
         await engine.dispose()
+        gc.unfreeze()
 
     app = AanganApi(
         title="Aangan API",

@@ -1,6 +1,7 @@
 from collections.abc import Awaitable, Callable
 from typing import Any, TypeVar
 
+from pydantic_core import from_json
 from sqlalchemy import (
     ColumnElement,
     Dialect,
@@ -38,7 +39,9 @@ def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
     """Create an asyncpg engine from a plain `postgresql://` URL."""
     url = make_url(database_url).set(drivername="postgresql+asyncpg")
     # hide_parameters keeps names and addresses out of logged database errors.
-    engine = create_async_engine(url, hide_parameters=True, **engine_options)
+    engine = create_async_engine(
+        url, hide_parameters=True, json_deserializer=from_json, **engine_options
+    )
     event.listen(engine.sync_engine, "do_connect", open_connection)
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
     return engine

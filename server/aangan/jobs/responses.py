@@ -1,3 +1,5 @@
+from typing import Any
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.geo.cells import approximate_location, round_distance_km
@@ -7,30 +9,35 @@ from aangan.jobs.queries import ApplicantCounts, JobView
 from aangan.jobs.schemas import FeedJob, JobResponse, JobSummary, OwnedJob
 from aangan.models import Job, Role, User
 from aangan.reputation.queries import fetch_reputation
-from aangan.schemas.fields import PartyResponse, Schedule
+from aangan.schemas.fields import PartyResponse
+
+
+def get_summary_fields(job: Job) -> dict[str, Any]:
+    """Return unvalidated values, so that a response model validates each of them once."""
+    return {
+        "id": job.id,
+        "category": job.category,
+        "title": job.title,
+        "skills": job.skills,
+        "budget_min": job.budget_min,
+        "budget_max": job.budget_max,
+        "pay_period": job.pay_period,
+        "schedule": job.schedule,
+        "area_label": job.area_label,
+        "approximate_location": approximate_location(job.location),
+        "status": job.effective_status,
+        "created_at": job.created_at,
+        "expires_at": job.expires_at,
+    }
 
 
 def build_job_summary(job: Job) -> JobSummary:
-    return JobSummary(
-        id=job.id,
-        category=job.category,
-        title=job.title,
-        skills=job.skills,
-        budget_min=job.budget_min,
-        budget_max=job.budget_max,
-        pay_period=job.pay_period,
-        schedule=Schedule.model_validate(job.schedule),
-        area_label=job.area_label,
-        approximate_location=Location.model_validate(approximate_location(job.location)),
-        status=job.effective_status,
-        created_at=job.created_at,
-        expires_at=job.expires_at,
-    )
+    return JobSummary(**get_summary_fields(job))
 
 
 def build_feed_job(item: FeedItem) -> FeedJob:
     return FeedJob(
-        **vars(build_job_summary(item.job)),
+        **get_summary_fields(item.job),
         distance_km=round_distance_km(item.distance_km),
         application_status=item.application_status,
     )
@@ -38,7 +45,7 @@ def build_feed_job(item: FeedItem) -> FeedJob:
 
 def build_owned_job(job: Job, counts: ApplicantCounts) -> OwnedJob:
     return OwnedJob(
-        **vars(build_job_summary(job)),
+        **get_summary_fields(job),
         applicant_count=counts.total_count,
         unread_applicant_count=counts.unread_count,
     )
@@ -48,7 +55,7 @@ async def fetch_job_response(session: AsyncSession, view: JobView, viewer: User)
     job = view.job
     is_party = viewer.id in (job.owner_id, job.hired_user_id)
     return JobResponse(
-        **vars(build_job_summary(job)),
+        **get_summary_fields(job),
         description=job.description,
         owner=PartyResponse.model_validate(job.owner),
         owner_reputation=await fetch_reputation(session, job.owner_id, Role.HOMEOWNER),

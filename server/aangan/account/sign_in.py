@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.account.deactivation import deactivate_account
+from aangan.account.deletion import lock_related_jobs
 from aangan.auth.activity import is_account_idle, record_activity
 from aangan.auth.otp import consume_code
 from aangan.auth.phone import compute_keyed_hash
@@ -68,11 +69,13 @@ async def resolve_account(
 
 
 async def detach_account(session: AsyncSession, user: User) -> None:
-    user.detached_at = get_current_time()
-    await deactivate_account(session, user)
-    # Changing a unique column locks the row exclusively, so it must follow the locks on the jobs.
+    # Changing a unique column locks the row exclusively. Other users lock a job, then this row,
+    # then its device tokens, so this function uses the same order.
+    await lock_related_jobs(session, user.id)
     user.phone_hash = None
+    user.detached_at = get_current_time()
     await session.flush()
+    await deactivate_account(session, user)
 
 
 async def create_user(session: AsyncSession, phone_hash: str) -> User:

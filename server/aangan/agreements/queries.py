@@ -7,8 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, undefer
 
 from aangan.errors import ErrorCode, ForbiddenError, NotFoundError
-from aangan.jobs.queries import lock_job
-from aangan.models import Agreement, AgreementStatus, Role, User
+from aangan.models import Agreement, AgreementStatus, Job, Role, User
 from aangan.models.agreements import LAST_SIGNED_STATUSES
 from aangan.pagination import Page, fetch_newest_page
 
@@ -45,10 +44,9 @@ async def get_visible_agreement(
 async def lock_visible_agreement(
     session: AsyncSession, user: User, agreement_id: UUID
 ) -> Agreement:
-    """Lock the agreement's job, then load the agreement."""
-    job_id = await session.scalar(select(Agreement.job_id).filter_by(id=agreement_id))
-    if job_id is not None:
-        await lock_job(session, job_id)
+    """Lock the agreement's job, unless it was deleted, then load the agreement."""
+    job_statement = select(Job.id).join(Agreement).where(Agreement.id == agreement_id)
+    await session.execute(job_statement.with_for_update(key_share=True, of=Job))
     return await get_visible_agreement(session, user, agreement_id)
 
 

@@ -16,7 +16,7 @@ from aangan.jobs.queries import check_job_owner
 from aangan.models import Application, Conversation, ConversationMember, User
 from aangan.professionals.queries import get_visible_professional
 from aangan.rate_limit import RateLimit, check_rate_limit
-from aangan.users.queries import get_other_user
+from aangan.users.queries import get_other_user, lock_user_against_deletion
 
 NEW_CONVERSATION_LIMIT = RateLimit(30, timedelta(days=1), ErrorCode.CONVERSATION_DAILY_LIMIT)
 
@@ -34,6 +34,11 @@ async def open_conversation(
         # The job is not relinked, because its title would reach the other member.
         return conversation
 
+    # A deletion locks its user's conversations and then the user. Waiting for it here keeps the
+    # queries below from returning a job that it is deleting.
+    if conversation is not None:
+        await session.refresh(conversation, with_for_update={"key_share": True})
+    await lock_user_against_deletion(session, other_user.id)
     applied_job_ids = await list_applied_job_ids(session, user.id, other_user.id)
     if conversation is None:
         if not applied_job_ids:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.events.schemas import NotificationEvent
@@ -29,7 +29,13 @@ async def announce_notification(
 async def mark_notifications_read(
     session: AsyncSession, user: User, notification_ids: list[UUID] | None
 ) -> None:
-    statement = update(Notification).where(Notification.user_id == user.id, ~Notification.is_read)
+    unread_ids = select(Notification.id).where(
+        Notification.user_id == user.id, ~Notification.is_read
+    )
     if notification_ids is not None:
-        statement = statement.where(Notification.id.in_(notification_ids))
-    await session.execute(statement.values(is_read=True))
+        unread_ids = unread_ids.where(Notification.id.in_(notification_ids))
+    # Another user's deletion changes these rows in a different order, so waiting could deadlock.
+    unread_ids = unread_ids.with_for_update(key_share=True, skip_locked=True)
+    await session.execute(
+        update(Notification).where(Notification.id.in_(unread_ids)).values(is_read=True)
+    )

@@ -6,6 +6,7 @@ import type { JobSummary } from '@/api/schema';
 import { useJobAction } from '@/hooks/use-jobs';
 
 import { ActionButton } from './ActionButton';
+import { RepostButton } from './RepostButton';
 import { Button } from './ui/Button';
 
 export function JobOwnerActions({ job }: { job: JobSummary }): ReactNode {
@@ -35,13 +36,7 @@ export function JobOwnerActions({ job }: { job: JobSummary }): ReactNode {
           successMessage={t('myJobs.renewed')}
         />
       ) : (
-        <Button
-          isCompact
-          variant="outline"
-          icon="copy"
-          label={t('myJobs.postAgain')}
-          onPress={() => navigation.navigate('RepostJob', { jobId: job.id })}
-        />
+        <RepostButton isCompact variant="outline" jobId={job.id} />
       )}
       {job.status !== 'closed' && (
         <ActionButton

@@ -46,6 +46,7 @@ export function MainNavigator({ role }: { role: Role }): ReactNode {
       <StackScreen name="ProfessionalProfile" component={ProfessionalProfileScreen} />
       <StackScreen name="Agreements" component={AgreementsScreen} />
       <StackScreen name="Agreement" component={AgreementScreen} />
+      <StackScreen name="AgreementEditor" component={AgreementEditorScreen} />
       <StackScreen name="Chat" component={ChatScreen} />
       <StackScreen name="AttachmentPreview" component={AttachmentPreviewScreen} />
       <StackScreen name="MediaViewer" component={MediaViewerScreen} />
@@ -62,7 +63,6 @@ export function MainNavigator({ role }: { role: Role }): ReactNode {
           <StackScreen name="EditJob" component={EditJobScreen} />
           <StackScreen name="RepostJob" component={RepostJobScreen} />
           <StackScreen name="ProfessionalSearch" component={ProfessionalSearchScreen} />
-          <StackScreen name="AgreementEditor" component={AgreementEditorScreen} />
         </>
       ) : (
         <StackScreen name="ProfileEditor" component={ProfileEditorScreen} />

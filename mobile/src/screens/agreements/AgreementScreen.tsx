@@ -6,6 +6,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { ClashNotice } from '@/components/ClashNotice';
 import { ListenButton } from '@/components/ListenButton';
 import { QueryView } from '@/components/QueryView';
+import { RepostButton } from '@/components/RepostButton';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { StatusPill } from '@/components/StatusPill';
@@ -62,15 +63,14 @@ function isSigned({ status }: AgreementResponse): boolean {
 }
 
 function renderActions(agreement: AgreementResponse, user: UserResponse): ReactNode {
+  const { endDate, jobId } = agreement;
+  const isEmployer = agreement.homeowner.id === user.id;
   if (isSigned(agreement)) {
-    const canHire = agreement.homeowner.id === user.id && user.role === 'homeowner';
-    return (
-      (agreement.endDate === null || canHire) && (
-        <SignedActions agreement={agreement} canHire={canHire} />
-      )
-    );
+    if (endDate === null) return <SignedActions agreement={agreement} canAmend={isEmployer} />;
+    const canRepost = isEmployer && user.role === 'homeowner' && jobId !== null;
+    return canRepost && <RepostButton jobId={jobId} />;
   }
-  if (agreement.professional.id === user.id)
+  if (!isEmployer)
     return agreement.status === 'sent' && <ProfessionalActions agreement={agreement} />;
   return (
     ['draft', 'sent', 'declined'].includes(agreement.status) && (

@@ -10,30 +10,18 @@ import { EndAgreementButton } from './EndAgreementButton';
 
 interface SignedActionsProps {
   agreement: AgreementResponse;
-  /** The user is this agreement's homeowner and has not switched roles since. */
-  canHire: boolean;
+  canAmend: boolean;
 }
 
-/** Amend or end an agreement in force; once it has an end date, post the job again. */
-export function SignedActions({ agreement, canHire }: SignedActionsProps): ReactNode {
+/** Amends or ends a signed agreement that has no end date. */
+export function SignedActions({ agreement, canAmend }: SignedActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { applicationId, jobId, endDate } = agreement;
-  if (endDate !== null) {
-    return (
-      jobId && (
-        <Button
-          icon="copy"
-          label={t('myJobs.postAgain')}
-          onPress={() => navigation.navigate('RepostJob', { jobId })}
-        />
-      )
-    );
-  }
+  const { applicationId } = agreement;
   return (
     <Row canWrap>
       <EndAgreementButton agreement={agreement} />
-      {canHire && applicationId !== null && (
+      {canAmend && applicationId !== null && (
         <Button
           isCompact
           variant="outline"

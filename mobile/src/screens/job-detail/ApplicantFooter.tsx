@@ -17,6 +17,7 @@ import { showToast } from '@/components/ui/ToastHost';
 import { useCreateApplication } from '@/hooks/use-applications';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRequestPushPermission } from '@/hooks/use-push';
+import { useCurrentUser } from '@/hooks/use-user';
 import { createTextSchema } from '@/lib/field-schemas';
 import { LIMITS } from '@/lib/limits';
 
@@ -38,8 +39,10 @@ export function ApplicantFooter({ job, application }: ApplicantFooterProps): Rea
 
 function MainAction({ job, application }: ApplicantFooterProps): ReactNode {
   const { t } = useTranslation();
+  const { role } = useCurrentUser();
   if (application?.latestAgreement) return <AgreementButton application={application} />;
   if (job.status !== 'open') return <Notice tone="muted" message={t('errors.job_not_open')} />;
+  if (role !== 'professional') return <Notice tone="muted" message={t('errors.wrong_role')} />;
   return <ApplyButton job={job} />;
 }
 

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAgreements } from '@/hooks/use-agreements';
 import { useOwnProfile } from '@/hooks/use-professionals';
+import { useCurrentUser } from '@/hooks/use-user';
 
 import { KycPrompt } from './KycPrompt';
 import { WeekPrompt } from './WeekPrompt';
@@ -15,7 +16,11 @@ export function FeedPrompts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: profile } = useOwnProfile();
-  const offer = useAgreements({ status: ['sent'] }).data?.items[0];
+  const user = useCurrentUser();
+  // After a role switch, the list also has the amendments that the user sent as a homeowner.
+  const offer = useAgreements({ status: ['sent'] }).data?.items.find(
+    ({ professional }) => professional.id === user.id,
+  );
   return (
     <>
       {offer && (

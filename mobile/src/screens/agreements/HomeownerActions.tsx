@@ -2,13 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AgreementResponse } from '@/api/schema';
+import type { AgreementResponse, ApplicationResponse } from '@/api/schema';
 import { ActionButton } from '@/components/ActionButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useAgreementAction, useDeleteDraft } from '@/hooks/use-agreements';
 import { useApplication } from '@/hooks/use-applications';
 import { isApplicationActive } from '@/lib/applications';
+
+function canReviseAgreement(
+  agreement: AgreementResponse,
+  application: ApplicationResponse,
+): boolean {
+  if (agreement.isAmendment) return application.latestAgreement?.status !== 'ended';
+  return isApplicationActive(application);
+}
 
 export function HomeownerActions({ agreement }: { agreement: AgreementResponse }): ReactNode {
   const { t } = useTranslation();
@@ -56,7 +64,7 @@ export function HomeownerActions({ agreement }: { agreement: AgreementResponse }
           isCompact
           icon="edit-2"
           label={t('agreement.change')}
-          isDisabled={application && !isApplicationActive(application) && !agreement.isAmendment}
+          isDisabled={application && !canReviseAgreement(agreement, application)}
           onPress={() => navigation.navigate('AgreementEditor', { applicationId })}
         />
       )}

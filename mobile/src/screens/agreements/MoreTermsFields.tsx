@@ -11,7 +11,7 @@ import { FormField } from '@/components/ui/FormField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { calculateDailyHours } from '@/lib/schedule';
 
-import type { TermsFormValues } from './terms-form';
+import { hasOptionalTerms, type TermsFormValues } from './terms-form';
 
 const PAY_DAYS = [null, 1, 5, 7, 10, 15, 28];
 const PERIOD_DAY_COUNTS = [0, 3, 7, 15, 30];
@@ -22,10 +22,10 @@ interface MoreTermsFieldsProps {
   isMonthly: boolean;
 }
 
-/** The optional terms of article 7 of ILO Convention 189, collapsed by default. */
+/** The optional terms of article 7 of ILO Convention 189, collapsed unless one is already set. */
 export function MoreTermsFields({ form, job, isMonthly }: MoreTermsFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(() => hasOptionalTerms(form.getValues()));
   const { control, setValue } = form;
   const periodOptions = PERIOD_DAY_COUNTS.map((count) => ({
     value: count,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { AgreementTerms, ApplicationResponse } from '@/api/schema';
 import type { OfferSource } from '@/hooks/use-agreements';
+import { getKeys } from '@/lib/collections';
 import { getDateInIndia, getTodayInIndia } from '@/lib/dates';
 import {
   createTextSchema,
@@ -84,4 +85,10 @@ function proposeTerms({ job, professional }: ApplicationResponse): AgreementTerm
 export function createTermsValues({ application, baseAgreement }: OfferSource): TermsFormValues {
   const terms = baseAgreement?.terms ?? proposeTerms(application);
   return { ...UNSET_OPTIONAL_TERMS, ...terms, salary: String(terms.salary) };
+}
+
+export function hasOptionalTerms(values: TermsFormValues): boolean {
+  return getKeys(UNSET_OPTIONAL_TERMS)
+    .map((name) => values[name])
+    .some((value) => (Array.isArray(value) ? value.length > 0 : Boolean(value)));
 }

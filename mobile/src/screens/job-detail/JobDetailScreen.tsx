@@ -30,12 +30,13 @@ import { JobTermsCard } from './JobTermsCard';
 export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>): ReactNode {
   const { t } = useTranslation();
   const query = useJob(route.params.jobId);
+  // A link to another job changes the parameters of the open screen, hence the key.
   return (
     <Screen
       title={t('job.title')}
       headerEnd={query.data && <ListenButton text={buildJobSpeech(query.data)} />}
     >
-      <QueryView query={query}>{(job) => <JobDetail job={job} />}</QueryView>
+      <QueryView query={query}>{(job) => <JobDetail key={job.id} job={job} />}</QueryView>
     </Screen>
   );
 }

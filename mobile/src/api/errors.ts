@@ -28,3 +28,8 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiEr
 export function isRetryableError(error: unknown): boolean {
   return error instanceof ApiError && RETRYABLE_CODES.includes(error.code);
 }
+
+/** The record was deleted, or the user can no longer see it. */
+export function isUnavailableError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'wrong_role');
+}

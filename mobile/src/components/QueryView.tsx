@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '@/api/errors';
+import { isUnavailableError } from '@/api/errors';
 import { translateError } from '@/i18n/translate-error';
 
 import { ScrollBody } from './ScrollBody';
@@ -16,8 +16,7 @@ interface QueryViewProps<Data> {
 
 /** Renders a query's data, cached data included, or else its loading, offline or error state. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
-  if (query.data !== undefined && !hasErrorCode(query.error, 'not_found'))
-    return children(query.data);
+  if (query.data !== undefined) return children(query.data);
   return (
     <ScrollBody>
       <QueryPlaceholder query={query} />
@@ -35,8 +34,8 @@ export function QueryPlaceholder({
   if (query.isPaused)
     return <EmptyState icon="cloud-off" tone="muted" title={t('errors.offline')} />;
   if (!query.error) return <Skeleton />;
-  if (hasErrorCode(query.error, 'not_found'))
-    return <EmptyState icon="slash" tone="muted" title={t('errors.not_found')} />;
+  if (isUnavailableError(query.error))
+    return <EmptyState icon="slash" tone="muted" title={translateError(query.error)} />;
   return (
     <EmptyState
       icon="alert-circle"

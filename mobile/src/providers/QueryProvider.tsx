@@ -1,9 +1,9 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { isRetryableError } from '@/api/errors';
+import { isRetryableError, isUnavailableError } from '@/api/errors';
 import { MESSAGES_QUERY_KEY } from '@/chat/message-cache';
 import { createPersistOptions } from '@/stores/query-persister';
 
@@ -13,6 +13,12 @@ const MAX_RETRY_COUNT = 2;
 
 function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      // A failed refetch keeps the cached data, which would be stored and shown again offline.
+      onError(error, query) {
+        if (isUnavailableError(error)) query.setState({ data: undefined });
+      },
+    }),
     defaultOptions: {
       queries: {
         // The persister limits the stored queries; garbage collection would delete offline data.

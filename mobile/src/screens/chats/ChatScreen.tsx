@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { hasErrorCode } from '@/api/errors';
 import type { ConversationResponse } from '@/api/schema';
 import { ActionButton } from '@/components/ActionButton';
 import { QueryPlaceholder } from '@/components/QueryView';
@@ -26,8 +25,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   const { t } = useTranslation();
   const query = useConversation(route.params.conversationId);
   // A link to another conversation changes the parameters of the open screen, hence the key.
-  if (query.data && !hasErrorCode(query.error, 'not_found'))
-    return <Conversation key={query.data.id} conversation={query.data} />;
+  if (query.data) return <Conversation key={query.data.id} conversation={query.data} />;
   return (
     <Screen title={t('tabs.Chats')}>
       <ScrollBody>

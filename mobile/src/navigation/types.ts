@@ -5,9 +5,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Category, MediaResponse } from '@/api/schema';
 import type { LocalFile } from '@/lib/media';
 
+export const JOB_GROUPS = ['open', 'hired', 'closed'] as const;
+
 export type TabParamList = {
   Home: undefined;
-  MyJobs: { group: 'open' | 'hired' | 'closed' } | undefined;
+  MyJobs: { group: (typeof JOB_GROUPS)[number] } | undefined;
   MyApplications: undefined;
   Chats: undefined;
   Settings: undefined;

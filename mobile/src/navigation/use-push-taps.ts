@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
-import type { NotificationKind } from '@/api/schema';
 import { useMarkNotificationsRead } from '@/hooks/use-notifications';
 import { useServices } from '@/providers/services-context';
 
@@ -11,7 +10,7 @@ import { createNotificationAction } from './notification-links';
 const pushDataSchema = z.object({
   id: z.string(),
   kind: z.string(),
-  refId: z.string().nullable().default(null),
+  refId: z.guid().nullable().catch(null),
 });
 
 /** Opens the screen that a tapped push is about, from a cold start too. */
@@ -26,7 +25,7 @@ export function usePushTaps(): void {
         const { data } = pushDataSchema.safeParse(pushData);
         if (!data) return;
         markRead({ ids: [data.id] });
-        navigation.dispatch(createNotificationAction(data.kind as NotificationKind, data.refId));
+        navigation.dispatch(createNotificationAction(data.kind, data.refId));
       }),
     [push, navigation, markRead],
   );

@@ -37,6 +37,28 @@ it('stays on Home when a push has no known data', async () => {
   expect(await screen.findByText(job.title)).toBeVisible();
 });
 
+it('opens the notification list for a kind that only a newer server knows', async () => {
+  const { homeowner } = await createAppliedJob();
+  const [{ id, refId }] = await listItems(homeowner, '/notifications');
+  const push = createFakePushService();
+
+  push.tapPush({ id, kind: 'future_kind', refId });
+  await renderApp(homeowner, { push });
+
+  expect(await screen.findByText('Lakshmi Gowda applied for your job')).toBeVisible();
+});
+
+it('opens the notification list for a malformed refId', async () => {
+  const { homeowner } = await createAppliedJob();
+  const [{ id }] = await listItems(homeowner, '/notifications');
+  const push = createFakePushService();
+
+  push.tapPush({ id, kind: 'message', refId: 'list' });
+  await renderApp(homeowner, { push });
+
+  expect(await screen.findByText('Lakshmi Gowda applied for your job')).toBeVisible();
+});
+
 it('fills the notification list when the permission is denied', async () => {
   const { homeowner } = await createAppliedJob();
   const push = createFakePushService(undefined, 'blocked');

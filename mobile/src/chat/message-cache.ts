@@ -7,7 +7,7 @@ import type { MessagePage, MessageResponse } from '@/api/schema';
 export const MESSAGES_QUERY_KEY = ['messages'];
 // Enough to fill the screen.
 const MIN_LOADED_COUNT = 20;
-const NO_ATTACHMENT = { media: null, mediaUrl: null, mediaBytes: null, location: null };
+const NO_ATTACHMENT = { body: null, media: null, mediaUrl: null, mediaBytes: null, location: null };
 
 /** Keeps the objects of known messages, so that their rows do not re-render. */
 export function mergeMessages(
@@ -55,7 +55,9 @@ export class MessageCache {
       [...MESSAGES_QUERY_KEY, conversationId],
       (messages) =>
         messages?.map((message) =>
-          message.senderId === senderId ? { ...message, ...NO_ATTACHMENT } : message,
+          message.senderId === senderId && message.type !== 'text'
+            ? { ...message, ...NO_ATTACHMENT }
+            : message,
         ),
     );
   }

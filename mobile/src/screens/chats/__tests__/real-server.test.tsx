@@ -219,6 +219,25 @@ describe('the end of an account or login', () => {
     expect(screen.queryByText(/^Near /)).toBeNull();
   });
 
+  it('hides a cached caption after its sender deletes their account', async () => {
+    const { professional, conversation, services } = await renderHomeowner();
+    await sendFromOtherPhone(professional, conversation.id, {
+      type: 'location',
+      location: { lat: 12.9352, lng: 77.6245 },
+      body: 'My house is behind the temple',
+    });
+    await openApplicantChat();
+    await screen.findByText('My house is behind the temple');
+
+    await unwrapResponse(professional.api.DELETE('/me'));
+    await restartApp(services);
+    await pressRole('tab', 'Chats');
+    await pressButton(/Deleted user/);
+
+    await screen.findByText('This is no longer available.');
+    expect(screen.queryByText('My house is behind the temple')).toBeNull();
+  });
+
   it('clears the queue, drafts and files when the login is revoked', async () => {
     const { homeowner, professional, conversation, services } = await renderHomeowner();
     const clearFiles = jest.spyOn(services.files, 'clearFiles');
@@ -236,4 +255,18 @@ describe('the end of an account or login', () => {
     expect(clearFiles).toHaveBeenCalled();
     expect(await listMessages(professional, conversation.id)).toEqual([]);
   });
+});
+
+it('shares the draft between two screens of one conversation', async () => {
+  await renderHomeowner();
+  await openApplicantChat();
+  await pressButton(/Lakshmi Gowda/);
+  await screen.findByRole('button', { name: 'Invite to a job' });
+  await pressButton('Message');
+  await enterText('Type a message', 'Can you come at 7?');
+
+  await pressButton('Back');
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Type a message')).toHaveDisplayValue('Can you come at 7?');
 });

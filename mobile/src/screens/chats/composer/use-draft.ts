@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import { TYPING_SIGNAL_INTERVAL_MS } from '@/chat/typing-tracker';
 import { useSendMessage } from '@/hooks/use-messages';
@@ -6,7 +6,7 @@ import { MESSAGE_LENGTH } from '@/lib/chat-limits';
 import { findTextError } from '@/lib/field-schemas';
 import { normalizeText } from '@/lib/text';
 import { useChatClient } from '@/providers/ChatProvider';
-import { getDraft, saveDraft } from '@/stores/chat';
+import { getDraft, saveDraft, useChatStore } from '@/stores/chat';
 
 interface Draft {
   text: string;
@@ -19,18 +19,14 @@ interface Draft {
 export function useDraft(conversationId: string): Draft {
   const client = useChatClient();
   const sendMessage = useSendMessage(conversationId);
-  const [text, setText] = useState(() => getDraft(conversationId));
+  // Read from the store, because the stack can hold several screens of one conversation.
+  const text = useChatStore(({ drafts }) => drafts[conversationId] ?? '');
   const lastSignalTime = useRef(0);
   const body = normalizeText(text);
   const error = findTextError(text, MESSAGE_LENGTH);
 
-  function updateDraft(newText: string): void {
-    setText(newText);
-    saveDraft(conversationId, newText);
-  }
-
   function changeText(newText: string): void {
-    updateDraft(newText);
+    saveDraft(conversationId, newText);
     if (!newText || Date.now() - lastSignalTime.current < TYPING_SIGNAL_INTERVAL_MS) return;
     lastSignalTime.current = Date.now();
     client.sendTypingSignal(conversationId);
@@ -39,9 +35,10 @@ export function useDraft(conversationId: string): Draft {
   async function sendDraft(): Promise<void> {
     // A double tap can arrive before the next render; the saved draft is already empty then.
     if (error || !getDraft(conversationId)) return;
-    updateDraft('');
+    saveDraft(conversationId, '');
     lastSignalTime.current = 0;
-    if (!(await sendMessage({ type: 'text', body }))) updateDraft(text + getDraft(conversationId));
+    if (!(await sendMessage({ type: 'text', body })))
+      saveDraft(conversationId, text + getDraft(conversationId));
   }
 
   return { text, isEmpty: body === '', error, changeText, sendDraft };

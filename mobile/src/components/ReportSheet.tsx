@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { PartyResponse } from '@/api/schema';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useCreateReport } from '@/hooks/use-moderation';
 import { REPORT_NOTE_LENGTH } from '@/lib/chat-limits';
 import { createTextSchema } from '@/lib/field-schemas';
@@ -44,10 +45,11 @@ export function ReportSheet({ user, jobId, ...sheetProps }: ReportSheetProps): R
   const createReport = useCreateReport();
   // A retry after a lost response keeps the id, and so files no second report.
   const [id, setId] = useState(randomUUID);
-  const { control, handleSubmit, reset } = useForm({
+  const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(reportSchema),
     defaultValues: { note: '' },
   });
+  useDiscardGuard(formState.dirtyFields.note === true);
   const options = REPORT_REASONS.map((value) => ({ value, label: t(`report.reasons.${value}`) }));
 
   const sendReport = handleSubmit((values) =>

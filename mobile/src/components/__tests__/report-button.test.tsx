@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { unwrapResponse } from '@/api/client';
-import { pressButton, pressCard, pressRole, renderApp } from '@tests/support/app';
+import { enterText, pressButton, pressCard, pressRole, renderApp } from '@tests/support/app';
 import { createAppliedJob, createOpenJob } from '@tests/support/hiring';
 
 async function sendReport(reporter, buttonLabel) {
@@ -31,4 +31,31 @@ it('reports a profile', async () => {
   expect(await sendReport(homeowner, 'Report this profile')).toMatchObject([
     { targetUserId: professional.id },
   ]);
+});
+
+it('asks before leaving the screen with an unsent note', async () => {
+  const { professional, job } = await createOpenJob();
+  await renderApp(professional);
+  await pressCard(job.title);
+  await pressButton('Report this job');
+  await enterText('Note (optional)', 'They asked for a deposit');
+  await pressButton('Close');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Leave without saving?')).toBeVisible();
+});
+
+it('leaves the screen without a question after the note is sent', async () => {
+  const { professional, job } = await createOpenJob();
+  await renderApp(professional);
+  await pressCard(job.title);
+  await pressButton('Report this job');
+  await enterText('Note (optional)', 'They asked for a deposit');
+  await pressButton('Close');
+  await sendReport(professional, 'Report this job');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Hello, Lakshmi Gowda')).toBeVisible();
 });

@@ -14,6 +14,7 @@ import { SingleChoiceField } from '@/components/ui/ChoiceFields';
 import { FormField } from '@/components/ui/FormField';
 import { TextField } from '@/components/ui/TextField';
 import { useAgreementAction, useDeclineAgreement } from '@/hooks/use-agreements';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { DECLINE_REASONS } from '@/lib/agreements';
 import { formatDate } from '@/lib/dates';
 import { createTextSchema } from '@/lib/field-schemas';
@@ -66,10 +67,11 @@ function DeclineSheet({
 }: SheetProps & { agreementId: string }): ReactNode {
   const { t } = useTranslation();
   const declineAgreement = useDeclineAgreement(agreementId);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(declineSchema),
     defaultValues: { note: '' },
   });
+  useDiscardGuard(formState.dirtyFields.note === true);
   const options = DECLINE_REASONS.map((value) => ({ value, label: t(`declineReasons.${value}`) }));
   return (
     <BottomSheet

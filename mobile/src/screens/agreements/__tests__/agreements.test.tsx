@@ -126,6 +126,19 @@ describe('sent offer', () => {
     ]);
   });
 
+  it('asks before leaving with an unsent decline note', async () => {
+    const { professional } = await createOfferedJob();
+    await renderApp(professional);
+    await pressButton('You have an offer');
+    await pressButton('Say no');
+    await enterText('Note (optional)', 'I can come for 12,000');
+    await pressButton('Close');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave without saving?')).toBeVisible();
+  });
+
   it('cannot be signed if it is superseded during the confirmation', async () => {
     const { homeowner, professional, application } = await createOfferedJob();
     await renderApp(professional);

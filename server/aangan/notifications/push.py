@@ -71,7 +71,7 @@ async def save_device_token(
 
 
 async def register_with_sender(sender: PushSender, token: str, platform: DevicePlatform) -> None:
-    """Register `token`, and only log a failure: `deliver_push` registers it before each retry."""
+    """Register `token`, and only log a failure: `send_push` registers it before each retry."""
     try:
         async with asyncio.timeout(REGISTRATION_TIMEOUT_SECONDS):
             await sender.register_token(token, platform)

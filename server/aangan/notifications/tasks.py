@@ -10,22 +10,24 @@ from aangan.notifications.bulk import enqueue_deferred_pushes
 from aangan.notifications.push import PUSH_TOPICS
 from aangan.notifications.queries import IS_VISIBLE
 from aangan.notifications.responses import NOTIFICATION_LOAD_OPTIONS, build_notification_response
-from aangan.outbox.service import deliver_due_records
+from aangan.outbox.service import Delivery, deliver_due_records
 from aangan.providers.push import PushPayload, PushSender
 
 
 async def deliver_pushes(context: AppContext) -> None:
-    deliver_record = partial(deliver_push, context.providers.push_sender)
-    await deliver_due_records(context.session_factory, OutboxPush, deliver_record)
+    prepare_delivery = partial(prepare_push, context.providers.push_sender)
+    is_drained = await deliver_due_records(context.session_factory, OutboxPush, prepare_delivery)
     # Only a drained outbox takes another batch, so job alerts never queue up ahead of a message.
-    async with context.session_factory.begin() as session:
-        await enqueue_deferred_pushes(session)
+    if is_drained:
+        async with context.session_factory.begin() as session:
+            await enqueue_deferred_pushes(session)
 
 
-async def deliver_push(sender: PushSender | None, session: AsyncSession, push: OutboxPush) -> None:
+async def prepare_push(
+    sender: PushSender | None, session: AsyncSession, push: OutboxPush
+) -> Delivery | None:
     if sender is None:
-        return
-    device_token = await session.get_one(DeviceToken, push.device_token_id)
+        return None
     notification = await session.scalar(
         select(Notification)
         .where(Notification.id == push.notification_id, IS_VISIBLE)
@@ -35,11 +37,18 @@ async def deliver_push(sender: PushSender | None, session: AsyncSession, push: O
         notification is None
         or PUSH_TOPICS[notification.kind] in notification.user.disabled_push_topics
     ):
-        return
-    if push.failed_attempt_count > 0:
-        # The previous attempt may have failed because the token's registration did.
-        await sender.register_token(device_token.token, device_token.platform)
+        return None
+    device_token = await session.get_one(DeviceToken, push.device_token_id)
     response = build_notification_response(notification, notification.user.language)
     data = response.model_dump(mode="json", include={"id", "kind", "ref_id"}, exclude_none=True)
     payload = PushPayload(response.title, response.body, data)
+    return partial(send_push, sender, device_token, payload, is_retry=push.failed_attempt_count > 0)
+
+
+async def send_push(
+    sender: PushSender, device_token: DeviceToken, payload: PushPayload, *, is_retry: bool
+) -> None:
+    if is_retry:
+        # The previous attempt may have failed because the token's registration did.
+        await sender.register_token(device_token.token, device_token.platform)
     await sender.send_push(device_token.token, device_token.platform, payload)

@@ -6,6 +6,7 @@ import pytest
 
 from aangan.models import OutboxPush
 from aangan.notifications.tasks import deliver_pushes
+from aangan.outbox.service import CLAIM_DURATION, MAX_RUN_DURATION
 from tests.support.factories import create_application, create_job
 from tests.support.records import count_rows
 from tests.support.requests import register_device_token
@@ -109,7 +110,10 @@ async def test_failing_record_is_discarded_after_seven_days(
     assert await count_rows(context, OutboxPush) == 0
 
 
-async def test_concurrent_deliverers_send_each_record_once(context, enqueue_pushes, send_push):
+async def test_concurrent_deliverers_send_each_record_once(
+    context, monkeypatch, enqueue_pushes, send_push
+):
+    monkeypatch.setattr("aangan.outbox.service.BATCH_SIZE", 1)
     barrier = asyncio.Barrier(2)
 
     async def wait_for_other_deliverer(*_):
@@ -123,3 +127,39 @@ async def test_concurrent_deliverers_send_each_record_once(context, enqueue_push
     notification_ids = [call.args[-1].data["id"] for call in send_push.call_args_list]
     assert len(notification_ids) == len(set(notification_ids)) == 4
     assert await count_rows(context, OutboxPush) == 0
+
+
+async def test_sign_out_does_not_wait_for_delivery(context, homeowner, enqueue_pushes, send_push):
+    responses = []
+
+    async def sign_out(*_):
+        responses.append(await asyncio.wait_for(homeowner.delete("/auth/session"), timeout=5))
+
+    await enqueue_pushes(1)
+    send_push.side_effect = sign_out
+
+    await deliver_pushes(context)
+
+    assert [response.status_code for response in responses] == [204]
+
+
+async def test_slow_provider_ends_run(context, clock, monkeypatch, enqueue_pushes, send_push):
+    monkeypatch.setattr("aangan.outbox.service.BATCH_SIZE", 1)
+    await enqueue_pushes(2)
+    send_push.side_effect = lambda *_: clock.shift(MAX_RUN_DURATION)
+
+    await deliver_pushes(context)
+
+    assert send_push.call_count == 1
+
+
+async def test_interrupted_delivery_is_repeated(context, clock, enqueue_pushes, send_push):
+    await enqueue_pushes(1)
+    send_push.side_effect = [asyncio.CancelledError, None]
+    with pytest.raises(asyncio.CancelledError):
+        await deliver_pushes(context)
+    clock.shift(CLAIM_DURATION)
+
+    await deliver_pushes(context)
+
+    assert send_push.call_count == 2

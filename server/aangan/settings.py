@@ -3,8 +3,9 @@
 import sys
 from pathlib import Path
 from typing import Annotated, TypeVar
+from urllib.parse import parse_qs, urlsplit
 
-from pydantic import Field, PositiveInt, SecretStr, ValidationError
+from pydantic import Field, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 # uvicorn restarts a child process that exits with any other status.
@@ -21,6 +22,14 @@ class EnvironmentSettings(BaseSettings):
 
 class DatabaseSettings(EnvironmentSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://")
+
+    @field_validator("database_url")
+    @classmethod
+    def check_url_parameters(cls, database_url: str) -> str:
+        """Reject libpq's parameters, with which every connection of asyncpg would fail."""
+        if parse_qs(urlsplit(database_url).query).keys() - {"host", "port"}:
+            raise ValueError("the only URL parameters are host and port; for TLS, set PGSSLMODE")
+        return database_url
 
 
 class Settings(DatabaseSettings):

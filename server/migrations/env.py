@@ -7,7 +7,7 @@ from sqlalchemy import Connection, NullPool
 
 from aangan.database import create_engine
 from aangan.models import Base
-from aangan.settings import DatabaseSettings
+from aangan.settings import DatabaseSettings, load_settings
 
 
 def run_migrations(connection: Connection) -> None:
@@ -17,7 +17,10 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def connect_and_migrate() -> None:
-    database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+    database_url = (
+        context.config.attributes.get("database_url")
+        or load_settings(DatabaseSettings).database_url
+    )
     async with create_engine(database_url, poolclass=NullPool).connect() as connection:
         await connection.run_sync(run_migrations)
 

@@ -31,3 +31,12 @@ def test_downgrade_drops_every_table(temporary_database_url):
     command.downgrade(create_alembic_config(temporary_database_url), "base")
 
     assert asyncio.run(list_table_names(temporary_database_url)) == ["alembic_version"]
+
+
+def test_missing_database_url_is_named(monkeypatch, capsys):
+    monkeypatch.delenv("DATABASE_URL", raising=False)
+
+    with pytest.raises(SystemExit):
+        command.upgrade(create_alembic_config(database_url=""), "head")
+
+    assert capsys.readouterr().err == "Invalid environment: DATABASE_URL: Field required\n"

@@ -42,6 +42,7 @@ def test_missing_variable_is_named(monkeypatch, capsys, name):
     ("name", "value"),
     [
         ("DATABASE_URL", "mysql://localhost/aangan"),
+        ("DATABASE_URL", "postgresql://localhost/aangan?sslmode=require"),
         ("DATA_DIRECTORY", ""),
         ("DATA_DIRECTORY", "/absent/directory"),
         ("KANNEL_DLT_ENTITY_ID", "1101&tag=1"),

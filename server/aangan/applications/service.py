@@ -4,9 +4,15 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.applications.queries import lock_application
-from aangan.blocks.queries import is_pair_blocked, lock_user_pair
+from aangan.blocks.queries import lock_user_pair
 from aangan.errors import ConflictError, ErrorCode, NotFoundError
-from aangan.jobs.queries import find_application_id, get_visible_job, lock_job, lock_owned_job
+from aangan.jobs.queries import (
+    find_application_id,
+    get_visible_job,
+    is_job_hidden,
+    lock_job,
+    lock_owned_job,
+)
 from aangan.jobs.service import check_job_status
 from aangan.models import (
     Application,
@@ -40,7 +46,7 @@ async def create_application(
     if job.owner_id == professional.id:
         raise ConflictError(ErrorCode.OWN_JOB, f"The caller owns job {job_id}")
     await lock_user_pair(session, professional.id, job.owner_id)
-    if await is_pair_blocked(session, professional.id, job.owner_id):
+    if await is_job_hidden(session, job, professional):
         raise NotFoundError("job", job_id)
     profile = await get_profile(session, professional)
     distance_km = measure_reachable_distance_km(profile, job.cell_center)

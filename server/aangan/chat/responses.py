@@ -26,6 +26,7 @@ def build_message_response(message: Message) -> MessageResponse:
 
 
 def build_conversation_response(view: ConversationView) -> ConversationResponse:
+    can_send = not view.is_pair_blocked and view.other_user.is_active
     return ConversationResponse(
         id=view.conversation.id,
         member_ids=sorted([view.member.user_id, view.member.other_user_id]),
@@ -37,7 +38,8 @@ def build_conversation_response(view: ConversationView) -> ConversationResponse:
             else view.other_kyc_status == KycStatus.VERIFIED,
         ),
         job_id=view.conversation.job_id if view.job_title else None,
-        job_title=view.job_title,
+        # A block or suspension hides the job. Its id stays, so that a report can name it.
+        job_title=view.job_title if can_send else None,
         latest_agreement_id=view.latest_agreement_id,
         last_message=build_message_response(view.last_message) if view.last_message else None,
         last_message_at=view.conversation.last_message_at,
@@ -45,5 +47,5 @@ def build_conversation_response(view: ConversationView) -> ConversationResponse:
         read_sequence_number=view.member.read_sequence_number,
         other_read_sequence_number=view.other_read_sequence_number,
         is_blocked_by_me=view.is_blocked_by_viewer,
-        can_send=not view.is_pair_blocked and view.other_user.is_active,
+        can_send=can_send,
     )

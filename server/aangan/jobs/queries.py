@@ -89,11 +89,9 @@ async def get_visible_job(session: AsyncSession, viewer: User, job_id: UUID) -> 
         raise NotFoundError("job", job_id)
     if job.owner_id == viewer.id:
         return JobView(job, has_applications=await has_applications(session, job))
-    if job.removed_at or not job.owner.is_active:
-        raise NotFoundError("job", job_id)
 
     profile = await session.get(ProfessionalProfile, viewer.id)
-    if profile is None or await is_pair_blocked(session, viewer.id, job.owner_id):
+    if profile is None or await is_job_hidden(session, job, viewer):
         raise NotFoundError("job", job_id)
     application_id = await find_application_id(session, job.id, viewer.id)
     is_visible = (
@@ -104,6 +102,14 @@ async def get_visible_job(session: AsyncSession, viewer: User, job_id: UUID) -> 
     if not is_visible:
         raise NotFoundError("job", job_id)
     return JobView(job, measure_distance_km(profile.cell_center, job.cell_center), application_id)
+
+
+async def is_job_hidden(session: AsyncSession, job: Job, viewer: User) -> bool:
+    return (
+        job.removed_at is not None
+        or not job.owner.is_active
+        or await is_pair_blocked(session, viewer.id, job.owner_id)
+    )
 
 
 def is_in_feed(job: Job, profile: ProfessionalProfile) -> bool:

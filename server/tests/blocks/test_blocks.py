@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.chat import (
     block_user,
+    create_conversation,
     get_conversation,
     list_messages,
     request_conversation,
@@ -68,6 +69,15 @@ async def test_conversation_shows_block_state(pair, conversation):
 
     assert [view["isBlockedByMe"] for view in views] == [True, False]
     assert [view["canSend"] for view in views] == [False, False]
+
+
+async def test_conversation_omits_title_of_hidden_job(pair, homeowner, professional, application):
+    conversation = await create_conversation(homeowner, professional)
+
+    await block_user(*pair)
+
+    view = await get_conversation(professional, conversation)
+    assert (view["jobId"], view["jobTitle"]) == (application["jobId"], None)
 
 
 async def test_block_stops_new_conversation(pair, homeowner, professional, application):

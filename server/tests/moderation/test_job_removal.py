@@ -39,6 +39,14 @@ async def test_applicant_cannot_open_removed_job(professional, job, application,
     assert (await professional.get(f"/applications/{application['id']}")).status_code == 404
 
 
+async def test_application_finds_no_removed_job(professional, job, remove_job):
+    await remove_job()
+
+    response = await professional.post(f"/jobs/{job['id']}/applications", json={})
+
+    assert parse_error(response) == (404, "not_found")
+
+
 @pytest.mark.parametrize("path", ["/jobs", "/me/applications", "/notifications", "/conversations"])
 async def test_applicant_lists_omit_removed_job(
     homeowner, professional, job, application, remove_job, path

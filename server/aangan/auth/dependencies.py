@@ -39,14 +39,14 @@ async def get_onboarded_user(auth_session: CurrentAuthSession) -> User:
 CurrentUser = Annotated[User, Depends(get_onboarded_user)]
 
 
-async def get_detached_user(request: Request, context: Context, credentials: Credentials) -> User:
+async def get_unlocked_user(request: Request, context: Context, credentials: Credentials) -> User:
     async with context.session_factory.begin() as session:
         auth_session = await get_auth_session(request, context, session, credentials)
     return await get_onboarded_user(auth_session)
 
 
 # For routes that wait for an upload or a provider: it holds no database connection and no lock.
-DetachedUser = Annotated[User, Depends(get_detached_user)]
+UnlockedUser = Annotated[User, Depends(get_unlocked_user)]
 
 
 def require_role(user: User, role: Role) -> User:

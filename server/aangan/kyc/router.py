@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends
 
-from aangan.auth.dependencies import DetachedUser, require_role
+from aangan.auth.dependencies import UnlockedUser, require_role
 from aangan.dependencies import Context
 from aangan.kyc import service
 from aangan.kyc.limits import find_lock_end_time
@@ -13,15 +13,15 @@ from aangan.professionals.service import get_profile
 router = APIRouter(tags=["kyc"])
 
 
-async def get_detached_professional(user: DetachedUser) -> User:
+async def get_unlocked_professional(user: UnlockedUser) -> User:
     return require_role(user, Role.PROFESSIONAL)
 
 
-DetachedProfessional = Annotated[User, Depends(get_detached_professional)]
+UnlockedProfessional = Annotated[User, Depends(get_unlocked_professional)]
 
 
 @router.get("/kyc")
-async def get_kyc_status(user: DetachedProfessional, context: Context) -> KycResponse:
+async def get_kyc_status(user: UnlockedProfessional, context: Context) -> KycResponse:
     await service.poll_latest_attempt(context, user)
     async with context.session_factory() as session:
         profile = await get_profile(session, user)
@@ -36,5 +36,5 @@ async def get_kyc_status(user: DetachedProfessional, context: Context) -> KycRes
 
 
 @router.post("/kyc/attempts", status_code=201)
-async def start_kyc_attempt(user: DetachedProfessional, context: Context) -> KycAttemptResponse:
+async def start_kyc_attempt(user: UnlockedProfessional, context: Context) -> KycAttemptResponse:
     return KycAttemptResponse.model_validate(await service.start_attempt(context, user))

@@ -4,10 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
 
-from aangan.auth.dependencies import (
-    CurrentUser,
-    DetachedUser,
-)
+from aangan.auth.dependencies import CurrentUser, UnlockedUser
 from aangan.dependencies import Context, Session
 from aangan.errors import NotFoundError
 from aangan.media import queries, service
@@ -44,7 +41,7 @@ router = APIRouter(tags=["media"])
 # receive_upload replaces the app's body limit with one per kind, whose error has a code.
 @router.post("/media", status_code=201, max_body_size=sys.maxsize, openapi_extra=UPLOAD_OPENAPI)
 async def upload_media(
-    kind: MediaKind, request: Request, context: Context, user: DetachedUser
+    kind: MediaKind, request: Request, context: Context, user: UnlockedUser
 ) -> MediaResponse:
     async with context.session_factory() as session:
         await service.check_upload_limit(session, user)

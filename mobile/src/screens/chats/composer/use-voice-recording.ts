@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 
 import { MAX_AUDIO_DURATION_MS } from '@/lib/chat-limits';
@@ -16,11 +17,12 @@ interface VoiceRecording {
   stopRecording: () => Promise<LocalFile | undefined>;
 }
 
-/** Records from mount until `stopRecording` is called or the duration limit is reached. */
+/** Records from mount until `stopRecording`, the duration limit or the screen's loss of focus. */
 export function useVoiceRecording(
   recorderRef: RefObject<RecorderHandle | null>,
   onError: () => void,
 ): VoiceRecording {
+  const isFocused = useIsFocused();
   const [durationMs, setDurationMs] = useState(0);
   const [file, setFile] = useState<LocalFile>();
   const result = useRef<Promise<LocalFile>>(undefined);
@@ -40,7 +42,7 @@ export function useVoiceRecording(
   const pollRecorder = useEffectEvent(() => {
     const currentDurationMs = recorderRef.current?.getDurationMs() ?? 0;
     setDurationMs(currentDurationMs);
-    if (currentDurationMs >= AUTO_STOP_DURATION_MS) void stopRecording();
+    if (!isFocused || currentDurationMs >= AUTO_STOP_DURATION_MS) void stopRecording();
   });
   useEffect(() => {
     if (file) return undefined;

@@ -11,6 +11,7 @@ import type { FileService } from '@/services/files';
 import type { PickerSource } from '@/services/media-picker';
 import { useChatStore, type PickerTarget } from '@/stores/chat';
 
+import { useExclusiveAction } from './use-exclusive-action';
 import { useSetProfilePhoto } from './use-media';
 import { usePermissionExplanation } from './use-permission-explanation';
 
@@ -39,7 +40,9 @@ export function useMediaPicker(
 ): (source: PickerSource) => Promise<LocalFile[]> {
   const { mediaPicker, files } = useServices();
   const explainPermission = usePermissionExplanation();
-  return async function pickFiles(source) {
+  const { runAction } = useExclusiveAction();
+
+  async function pickFiles(source: PickerSource): Promise<LocalFile[]> {
     const needsCamera = source === 'photoCamera' || source === 'videoCamera';
     if (needsCamera && !(await mediaPicker.requestCameraPermission())) {
       await explainPermission('camera');
@@ -47,7 +50,10 @@ export function useMediaPicker(
     }
     useChatStore.setState({ pickerTarget: target });
     return acceptFiles(mediaPicker.pickFiles(source), files);
-  };
+  }
+
+  // A second call would clear `pickerTarget` while the first picker is still open.
+  return async (source) => (await runAction(() => pickFiles(source))) ?? [];
 }
 
 /** Continues with the picker's result if Android ended the app while the picker was open. */

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import type { Services } from '@/services/types';
@@ -47,6 +47,15 @@ export async function pressRole(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressRole('button', name);
+}
+
+/** Delivers two presses before the next render, as a busy phone does with a double tap. */
+export async function doubleTapButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => {
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+  });
 }
 
 /** Presses the first card that shows `text`. A card's accessible name is all of its text. */

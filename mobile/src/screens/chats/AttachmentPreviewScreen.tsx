@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TextField } from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useExclusiveAction } from '@/hooks/use-exclusive-action';
 import { useSendMessage } from '@/hooks/use-messages';
 import { MESSAGE_LENGTH } from '@/lib/chat-limits';
 import { findTextError } from '@/lib/field-schemas';
@@ -30,7 +31,7 @@ export function AttachmentPreviewScreen({
   const { deleteFile } = useServices().files;
   const sendMessage = useSendMessage(conversationId);
   const [caption, setCaption] = useState('');
-  const [isSending, setIsSending] = useState(false);
+  const { isPending: isSending, runAction } = useExclusiveAction();
   const [unsentFiles] = useState(() => new Set(files));
   const captionError = findTextError(caption, MESSAGE_LENGTH);
   const disableGuard = useDiscardGuard(caption !== '' || isSending);
@@ -41,10 +42,9 @@ export function AttachmentPreviewScreen({
   );
 
   async function sendFiles(): Promise<void> {
-    setIsSending(true);
     for (const file of unsentFiles) {
       const body = (file === files[0] && normalizeText(caption)) || undefined;
-      if (!(await sendMessage({ type: file.kind, file, body }))) return setIsSending(false);
+      if (!(await sendMessage({ type: file.kind, file, body }))) return;
       unsentFiles.delete(file);
     }
     disableGuard();
@@ -60,7 +60,7 @@ export function AttachmentPreviewScreen({
             label={t('chat.send')}
             isPending={isSending}
             isDisabled={captionError !== undefined}
-            onPress={sendFiles}
+            onPress={() => runAction(sendFiles)}
           />
         }
       >

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { createFakeAudioService } from '@dev/stand-ins/audio';
 import { createFakeLocationService } from '@dev/stand-ins/location';
 import { createFakeMediaPicker } from '@dev/stand-ins/media-picker';
-import { enterText, pressButton, restartApp } from '@tests/support/app';
+import { doubleTapButton, enterText, pressButton, pressRole, restartApp } from '@tests/support/app';
 import { chooseAttachment } from '@tests/support/chat';
 import { PHOTO, VIDEO } from '@tests/support/files';
 import { moveMap } from '@tests/support/map';
@@ -14,6 +14,10 @@ const VOICE_NOTE = { kind: 'audio', fileName: 'audio.m4a', bytes: 4000, duration
 const DOCUMENT = { kind: 'document', fileName: 'सिफ़ारिश.pdf', bytes: 60_000 };
 
 const denyPermission = async () => false;
+
+function suspendAttachmentStorage({ files }) {
+  return jest.spyOn(files, 'storeAttachment').mockReturnValue(new Promise(() => undefined));
+}
 
 it('sends a photo with its caption', async () => {
   const { server } = await renderChat({ mediaPicker: createFakeMediaPicker([PHOTO]) });
@@ -25,6 +29,16 @@ it('sends a photo with its caption', async () => {
   await waitFor(() =>
     expect(server.messages).toMatchObject([{ type: 'image', body: 'The kitchen' }]),
   );
+});
+
+it('stores a photo once after a double tap on Send', async () => {
+  const { services } = await renderChat({ mediaPicker: createFakeMediaPicker([PHOTO]) });
+  const storeAttachment = suspendAttachmentStorage(services);
+  await pressButton('Camera');
+
+  await doubleTapButton('Send');
+
+  expect(storeAttachment).toHaveBeenCalledTimes(1);
 });
 
 it('shows the progress of an upload, and removes the message when it is cancelled', async () => {
@@ -57,6 +71,16 @@ it('recovers the photo and the draft after Android ends the app while the camera
 
   await waitFor(() => expect(server.messages).toMatchObject([{ type: 'image' }]));
   expect(await screen.findByLabelText('Type a message')).toHaveDisplayValue('This is');
+});
+
+it('ignores a second press while the camera is opening', async () => {
+  const pickFiles = jest.fn(() => new Promise(() => undefined));
+  await renderChat({ mediaPicker: { ...createFakeMediaPicker(), pickFiles } });
+  await pressButton('Camera');
+
+  await pressButton('Camera');
+
+  expect(pickFiles).toHaveBeenCalledTimes(1);
 });
 
 it('reports a picker that fails', async () => {
@@ -111,6 +135,27 @@ it('sends a voice note after the user has listened to it', async () => {
   await pressButton('Send');
 
   await waitFor(() => expect(server.messages).toMatchObject([{ type: 'audio' }]));
+});
+
+it('stores a voice note once after a double tap on Send', async () => {
+  const { services } = await renderChat();
+  const storeAttachment = suspendAttachmentStorage(services);
+  await pressButton('Record a voice note');
+
+  await doubleTapButton('Send');
+
+  expect(storeAttachment).toHaveBeenCalledTimes(1);
+});
+
+it('stops a recording when another screen covers the chat', async () => {
+  await renderChat();
+  await pressButton('Record a voice note');
+  await screen.findByRole('button', { name: 'Stop', disabled: false });
+
+  await pressRole('link', 'Cook for a family of four');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
 
 it('uploads nothing when a recording is cancelled', async () => {

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/ToastHost';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useExclusiveAction } from '@/hooks/use-exclusive-action';
 import { useSendMessage } from '@/hooks/use-messages';
 import { formatPlayTime } from '@/lib/media';
 import { useServices } from '@/providers/services-context';
@@ -31,7 +32,7 @@ export function VoiceRecorderBar({ conversationId, onClose }: VoiceRecorderBarPr
   const { audio, files } = useServices();
   const sendMessage = useSendMessage(conversationId);
   const recorderRef = useRef(null);
-  const [isSending, setIsSending] = useState(false);
+  const { isPending: isSending, runAction } = useExclusiveAction();
   const { durationMs, file, stopRecording } = useVoiceRecording(recorderRef, () => {
     showToast(t('voice.recordingError'), 'error');
     onClose();
@@ -46,10 +47,8 @@ export function VoiceRecorderBar({ conversationId, onClose }: VoiceRecorderBarPr
   }
 
   async function sendRecording(): Promise<void> {
-    setIsSending(true);
     const recordedFile = await stopRecording();
     if (recordedFile && (await sendMessage({ type: 'audio', file: recordedFile }))) onClose();
-    setIsSending(false);
   }
 
   return (
@@ -87,7 +86,7 @@ export function VoiceRecorderBar({ conversationId, onClose }: VoiceRecorderBarPr
           icon="send"
           label={t('chat.send')}
           isPending={isTooShort || isSending}
-          onPress={sendRecording}
+          onPress={() => runAction(sendRecording)}
         />
       </Row>
     </>

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 export const TYPING_SIGNAL_INTERVAL_MS = 3000;
-export const TYPING_TIMEOUT_MS = 5000;
+const TYPING_TIMEOUT_MS = 5000;
 
 /** Tracks in which conversations the other member is typing. The protocol has no stop event. */
 export class TypingTracker {

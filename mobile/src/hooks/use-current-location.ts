@@ -14,7 +14,7 @@ export type LocationFailure = 'denied' | 'unavailable' | 'outsideIndia';
 export type LocationResult =
   { location: Location; failure?: undefined } | { location?: undefined; failure: LocationFailure };
 
-export async function readCurrentLocation(service: LocationService): Promise<LocationResult> {
+async function readCurrentLocation(service: LocationService): Promise<LocationResult> {
   try {
     if (!(await service.requestPermission())) return { failure: 'denied' };
     const location = await applyTimeout(service.getCurrentLocation(), GPS_TIMEOUT_MS);

@@ -15,7 +15,7 @@ import type { Mutation } from './types';
 import { invalidateHiringQueries } from './use-hiring-mutation';
 import { usePagedQuery, useScreenQuery, type PagedQuery } from './use-screen-query';
 
-export const PROFILE_QUERY_KEY = ['professionals', 'own'];
+const PROFILE_QUERY_KEY = ['professionals', 'own'];
 
 /** Searches from the job `jobId`, or without it from the user's home. */
 export function useProfessionalSearch(

@@ -6,7 +6,7 @@ import { useApi } from '@/providers/AuthProvider';
 
 import type { Mutation } from './types';
 
-export const USER_QUERY_KEY = ['user'];
+const USER_QUERY_KEY = ['user'];
 const USER_STALE_TIME_MS = 5 * 60_000;
 
 export function useUserQuery(): UseQueryResult<UserResponse> {

@@ -12,6 +12,17 @@ async function sendReport(reporter, buttonLabel) {
   return (await unwrapResponse(reporter.api.GET('/me/export'))).records.reports;
 }
 
+/** Returns the signed-in reporter. */
+async function enterUnsentNote() {
+  const { professional, job } = await createOpenJob();
+  await renderApp(professional);
+  await pressCard(job.title);
+  await pressButton('Report this job');
+  await enterText('Note (optional)', 'They asked for a deposit');
+  await pressButton('Close');
+  return professional;
+}
+
 it('reports a job', async () => {
   const { professional, job } = await createOpenJob();
   await renderApp(professional);
@@ -34,12 +45,7 @@ it('reports a profile', async () => {
 });
 
 it('asks before leaving the screen with an unsent note', async () => {
-  const { professional, job } = await createOpenJob();
-  await renderApp(professional);
-  await pressCard(job.title);
-  await pressButton('Report this job');
-  await enterText('Note (optional)', 'They asked for a deposit');
-  await pressButton('Close');
+  await enterUnsentNote();
 
   await pressButton('Back');
 
@@ -47,12 +53,7 @@ it('asks before leaving the screen with an unsent note', async () => {
 });
 
 it('leaves the screen without a question after the note is sent', async () => {
-  const { professional, job } = await createOpenJob();
-  await renderApp(professional);
-  await pressCard(job.title);
-  await pressButton('Report this job');
-  await enterText('Note (optional)', 'They asked for a deposit');
-  await pressButton('Close');
+  const professional = await enterUnsentNote();
   await sendReport(professional, 'Report this job');
 
   await pressButton('Back');

@@ -4,7 +4,7 @@ import type { FeedJob, FeedPage } from '@/api/schema';
 import type { PagedQuery } from '@/hooks/use-screen-query';
 
 /** Five pages, which bounds the mobile data that opening the map uses. */
-export const MAX_MAP_JOB_COUNT = 100;
+const MAX_MAP_JOB_COUNT = 100;
 
 interface MapJobs {
   jobs: FeedJob[];

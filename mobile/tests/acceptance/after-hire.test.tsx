@@ -216,7 +216,7 @@ test('the feed can show only the jobs that fit', async () => {
 });
 
 test('a job alert opens the new job', async () => {
-  const professional = await createProfessional();
+  const professional = await createProfessional({ hasJobAlerts: true });
   const job = await createJob(await createHomeowner());
   await waitFor(
     async () => expect(await listItems(professional, '/notifications')).toHaveLength(1),

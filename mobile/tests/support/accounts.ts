@@ -42,11 +42,15 @@ export function createHomeowner(displayName = 'Ananya Rao') {
   return createAccount(API_URL, { role: 'homeowner', displayName, location: getLocation() });
 }
 
-/** Creates a cook with a 5 km radius, by default 1 km from the homeowner. */
+/**
+ * Creates a cook with a 5 km radius, by default 1 km from the homeowner. Job alerts are off by
+ * default, because the worker sends them at a time that a test cannot predict.
+ */
 export async function createProfessional({
   displayName = 'Lakshmi Gowda',
   northKm = 1,
   profile = {},
+  hasJobAlerts = false,
 } = {}) {
   const account = await createAccount(API_URL, {
     role: 'professional',
@@ -54,6 +58,7 @@ export async function createProfessional({
     location: getLocation(northKm),
   });
   await saveProfile(account, profile);
+  await unwrapResponse(account.api.PATCH('/me/professional-profile', { body: { hasJobAlerts } }));
   return account;
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { unwrapResponse } from '@/api/client';
 import { acceptOffer, endAgreement } from '@dev/support/accounts';
-import { enterText, pressButton, pressCard, renderApp } from '@tests/support/app';
+import { pressButton, pressCard, renderApp } from '@tests/support/app';
 import { createHiredJob, createOfferedJob } from '@tests/support/hiring';
 
 function saveDraft({ homeowner, application, agreement }, salary) {

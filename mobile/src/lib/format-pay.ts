@@ -14,6 +14,6 @@ export function formatPay(amount: number, payPeriod: PayPeriod, translate: TFunc
 export function formatBudget({ budgetMin, budgetMax, payPeriod }: JobSummary): string {
   if (budgetMin === budgetMax) return formatPay(budgetMax, payPeriod);
   return t(`pay.${payPeriod}`, {
-    amount: `${formatRupees(budgetMin)} – ${formatRupees(budgetMax)}`,
+    amount: t('common.range', { start: formatRupees(budgetMin), end: formatRupees(budgetMax) }),
   });
 }

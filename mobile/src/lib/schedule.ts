@@ -24,7 +24,7 @@ export function formatWeekdays(days: number[], translate: TFunction = t): string
   const [firstDay, lastDay] = [Math.min(...days), Math.max(...days)];
   const isConsecutive = lastDay - firstDay + 1 === days.length;
   if (isConsecutive && days.length > 2) {
-    return translate('schedule.range', {
+    return translate('common.range', {
       start: formatWeekday(firstDay, translate),
       end: formatWeekday(lastDay, translate),
     });
@@ -34,7 +34,7 @@ export function formatWeekdays(days: number[], translate: TFunction = t): string
 
 export function formatShift({ startHour, endHour }: Shift, translate: TFunction = t): string {
   if (startHour === 0 && endHour === 24) return translate('schedule.presets.liveIn');
-  return translate('schedule.range', {
+  return translate('common.range', {
     start: formatHour(startHour, translate),
     end: formatHour(endHour, translate),
   });

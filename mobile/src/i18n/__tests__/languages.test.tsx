@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import i18next, { t } from 'i18next';
 
-import { formatPay } from '@/lib/format-pay';
+import { formatBudget, formatPay } from '@/lib/format-pay';
 import { renderApp } from '@tests/support/app';
 
 import { initializeI18n } from '..';
@@ -48,4 +48,12 @@ it('isolates an amount in right-to-left text', async () => {
   await initializeI18n('ur');
 
   expect(formatPay(9000, 'month')).toContain('\u2068₹9,000\u2069');
+});
+
+it('isolates each bound of a pay range, so that the range reads right to left', async () => {
+  await initializeI18n('ur');
+
+  expect(formatBudget({ budgetMin: 9000, budgetMax: 12000, payPeriod: 'month' })).toContain(
+    '\u200f\u2068₹9,000\u2069 – \u2068₹12,000\u2069',
+  );
 });

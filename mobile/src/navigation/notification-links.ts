@@ -1,27 +1,25 @@
-import { CommonActions } from '@react-navigation/native';
-
 import type { RootParamList } from './types';
 
-type NavigateAction = ReturnType<typeof CommonActions.navigate>;
+type Route = [name: keyof RootParamList, params: object | undefined];
 
-function createAction<Name extends keyof RootParamList>(
+function createRoute<Name extends keyof RootParamList>(
   name: Name,
   params: RootParamList[Name],
-): NavigateAction {
-  return CommonActions.navigate(name, params);
+): Route {
+  return [name, params];
 }
 
 /**
- * Returns the navigation action that opens the record a notification is about. For a deleted
- * record, or a `kind` that only a newer server knows, it opens the list, which has the text.
+ * Returns the route of the record that a notification is about. For a deleted record, or a `kind`
+ * that only a newer server knows, it returns the list, which has the text.
  */
-export function createNotificationAction(kind: string, refId: string | null): NavigateAction {
-  if (kind === 'kyc_result') return createAction('Kyc', undefined);
-  if (refId === null) return createAction('Notifications', undefined);
-  if (kind === 'application') return createAction('Applicants', { jobId: refId });
-  if (kind === 'message') return createAction('Chat', { conversationId: refId });
-  if (kind.startsWith('agreement_')) return createAction('Agreement', { agreementId: refId });
+export function getNotificationRoute(kind: string, refId: string | null): Route {
+  if (kind === 'kyc_result') return createRoute('Kyc', undefined);
+  if (refId === null) return createRoute('Notifications', undefined);
+  if (kind === 'application') return createRoute('Applicants', { jobId: refId });
+  if (kind === 'message') return createRoute('Chat', { conversationId: refId });
+  if (kind.startsWith('agreement_')) return createRoute('Agreement', { agreementId: refId });
   if (kind.startsWith('application_') || kind.startsWith('job_'))
-    return createAction('JobDetail', { jobId: refId });
-  return createAction('Notifications', undefined);
+    return createRoute('JobDetail', { jobId: refId });
+  return createRoute('Notifications', undefined);
 }

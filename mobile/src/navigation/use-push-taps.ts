@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
 import { useMarkNotificationsRead } from '@/hooks/use-notifications';
 import { useServices } from '@/providers/services-context';
 
-import { createNotificationAction } from './notification-links';
+import { getNotificationRoute } from './notification-links';
 
 const pushDataSchema = z.object({
   id: z.string(),
@@ -25,7 +25,8 @@ export function usePushTaps(): void {
         const { data } = pushDataSchema.safeParse(pushData);
         if (!data) return;
         markRead({ ids: [data.id] });
-        navigation.dispatch(createNotificationAction(data.kind, data.refId));
+        // `navigate` would replace an open screen of the same name, and discard its input.
+        navigation.dispatch(StackActions.push(...getNotificationRoute(data.kind, data.refId)));
       }),
     [push, navigation, markRead],
   );

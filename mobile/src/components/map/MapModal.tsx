@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,8 +12,10 @@ interface MapModalProps extends PropsWithChildren {
 
 /** A full-screen frame that is visible while it is mounted. */
 export function MapModal({ title, onClose, children }: MapModalProps): ReactNode {
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="slide"

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -20,7 +21,14 @@ interface BottomSheetProps extends SheetProps, PropsWithChildren {
   footer?: ReactNode;
 }
 
-export function BottomSheet({
+/** A screen's sheet. It is hidden while another screen, such as one opened by a push, is on top. */
+export function BottomSheet({ isVisible, ...props }: BottomSheetProps): ReactNode {
+  const isFocused = useIsFocused();
+  return <GlobalBottomSheet {...props} isVisible={isVisible && isFocused} />;
+}
+
+/** A sheet that can be rendered outside the navigator. */
+export function GlobalBottomSheet({
   isVisible,
   onClose,
   title,

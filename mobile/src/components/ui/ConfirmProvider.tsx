@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequiredContext } from '@/lib/use-required-context';
 
-import { BottomSheet } from './BottomSheet';
+import { GlobalBottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -43,7 +43,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
     <ConfirmContext value={confirm}>
       {children}
       {request && (
-        <BottomSheet
+        <GlobalBottomSheet
           isVisible
           title={request.title}
           onClose={() => resolveRequest(false)}
@@ -63,7 +63,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
           }
         >
           <Text color="secondary">{request.message}</Text>
-        </BottomSheet>
+        </GlobalBottomSheet>
       )}
     </ConfirmContext>
   );

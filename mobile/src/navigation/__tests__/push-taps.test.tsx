@@ -1,9 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
 import { createFakePushService } from '@dev/stand-ins/push';
+import { createJob } from '@dev/support/accounts';
 import { listItems } from '@tests/support/accounts';
-import { pressButton, renderApp } from '@tests/support/app';
-import { createAppliedJob, createOfferedJob } from '@tests/support/hiring';
+import { enterText, pressButton, pressCard, renderApp } from '@tests/support/app';
+import { createAppliedJob, createOfferedJob, createOpenJob } from '@tests/support/hiring';
 
 it('opens the offer when a tapped push launches the app', async () => {
   const { professional } = await createOfferedJob();
@@ -68,4 +70,28 @@ it('fills the notification list when the permission is denied', async () => {
   await pressButton('Notifications');
 
   expect(await screen.findByText('Lakshmi Gowda applied for your job')).toBeVisible();
+});
+
+describe('a push for another job, tapped while an application is being written', () => {
+  beforeEach(async () => {
+    const { homeowner, professional, job } = await createOpenJob();
+    const otherJob = await createJob(homeowner, { title: 'Weekend cook' });
+    const { push } = await renderApp(professional);
+    await pressCard(job.title);
+    await pressButton('Apply');
+    await enterText('Note (optional)', 'I live nearby');
+
+    await act(() => push.tapPush({ id: randomUUID(), kind: 'job_alert', refId: otherJob.id }));
+    await screen.findByRole('heading', { name: otherJob.title });
+  });
+
+  it("hides the first job's sheet", () => {
+    expect(screen.queryByText('Send application', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('keeps the note', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByDisplayValue('I live nearby')).toBeVisible();
+  });
 });

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { useMarkNotificationsRead, useNotifications } from '@/hooks/use-notifications';
-import { createNotificationAction } from '@/navigation/notification-links';
+import { getNotificationRoute } from '@/navigation/notification-links';
 import type { ScreenProps } from '@/navigation/types';
 
 import { NotificationCard } from './NotificationCard';
@@ -19,7 +20,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
 
   function openNotification({ id, kind, refId, read }: NotificationResponse): void {
     if (!read) markRead.mutate({ ids: [id] });
-    navigation.dispatch(createNotificationAction(kind, refId));
+    navigation.dispatch(CommonActions.navigate(...getNotificationRoute(kind, refId)));
   }
 
   return (

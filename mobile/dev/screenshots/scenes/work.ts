@@ -95,10 +95,8 @@ export async function createScenes({ apiUrl }: SceneContext): Promise<Scene[]> {
       name: 'work-more-terms',
       account: homeowner,
       path: `applications/${eveningHire.applicationId}/offer`,
-      async interact({ page, t, pressButton }) {
-        await pressButton(t('agreementEditor.moreTerms'));
-        await page.getByText(t('terms.payDay'), { exact: true }).scrollIntoViewIfNeeded();
-      },
+      interact: ({ page, t }) =>
+        page.getByText(t('terms.payDay'), { exact: true }).scrollIntoViewIfNeeded(),
     },
   ];
 }

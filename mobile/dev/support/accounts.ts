@@ -135,8 +135,12 @@ export function acceptOffer({ api }: Account, id: string): Promise<AgreementResp
   return unwrapResponse(api.POST('/agreements/{id}/accept', { params: { path: { id } } }));
 }
 
-export function endAgreement({ api }: Account, id: string): Promise<AgreementResponse> {
-  const body = { endDate: getTodayInIndia(), reason: 'moving' } as const;
+export function endAgreement(
+  { api }: Account,
+  id: string,
+  endDate: string = getTodayInIndia(),
+): Promise<AgreementResponse> {
+  const body = { endDate, reason: 'moving' } as const;
   return unwrapResponse(api.POST('/agreements/{id}/end', { params: { path: { id } }, body }));
 }
 

@@ -27,11 +27,12 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { AgreementLinks } from './AgreementLinks';
 import { AgreementPaper } from './AgreementPaper';
+import { AmendButton } from './AmendButton';
 import { AmendmentChanges } from './AmendmentChanges';
+import { EndAgreementButton } from './EndAgreementButton';
 import { HomeownerActions } from './HomeownerActions';
 import { ProfessionalActions } from './ProfessionalActions';
 import { ReferenceCard } from './ReferenceCard';
-import { SignedActions } from './SignedActions';
 
 export function AgreementScreen({ route }: ScreenProps<'Agreement'>): ReactNode {
   const { t } = useTranslation();
@@ -63,19 +64,22 @@ function isSigned({ status }: AgreementResponse): boolean {
 }
 
 function renderActions(agreement: AgreementResponse, user: UserResponse): ReactNode {
-  const { endDate, jobId } = agreement;
+  const { status, endDate, jobId } = agreement;
   const isEmployer = agreement.homeowner.id === user.id;
-  if (isSigned(agreement)) {
-    if (endDate === null) return <SignedActions agreement={agreement} canAmend={isEmployer} />;
-    const canRepost = isEmployer && user.role === 'homeowner' && jobId !== null;
-    return canRepost && <RepostButton jobId={jobId} />;
-  }
-  if (!isEmployer)
-    return agreement.status === 'sent' && <ProfessionalActions agreement={agreement} />;
+  const repostButton = isEmployer && user.role === 'homeowner' && jobId !== null && (
+    <RepostButton isCompact={status === 'accepted'} jobId={jobId} />
+  );
+  if (status === 'ended') return repostButton;
+  if (status === 'accepted')
+    return (
+      <Row canWrap>
+        <EndAgreementButton key={endDate} agreement={agreement} />
+        {endDate === null ? isEmployer && <AmendButton agreement={agreement} /> : repostButton}
+      </Row>
+    );
+  if (!isEmployer) return status === 'sent' && <ProfessionalActions agreement={agreement} />;
   return (
-    ['draft', 'sent', 'declined'].includes(agreement.status) && (
-      <HomeownerActions agreement={agreement} />
-    )
+    ['draft', 'sent', 'declined'].includes(status) && <HomeownerActions agreement={agreement} />
   );
 }
 
@@ -107,7 +111,7 @@ function ShareButton({ agreement }: { agreement: AgreementResponse }): ReactNode
 
 function AgreementSummary({ agreement }: { agreement: AgreementResponse }): ReactNode {
   const { t } = useTranslation();
-  const { status, version, terms, endDate, endReason } = agreement;
+  const { status, version, terms, endDate, endReason, applicationId } = agreement;
   return (
     <Card>
       <Row canWrap justify="center">
@@ -125,7 +129,9 @@ function AgreementSummary({ agreement }: { agreement: AgreementResponse }): Reac
       {status === 'declined' && (
         <Notice tone="amber" icon="message-circle" message={formatDeclineReason(agreement)} />
       )}
-      {status === 'superseded' && <Notice message={t('agreement.supersededNotice')} />}
+      {status === 'superseded' && applicationId !== null && (
+        <Notice message={t('agreement.supersededNotice')} />
+      )}
       {endDate !== null && endReason !== null && (
         <FactRow
           icon="calendar"

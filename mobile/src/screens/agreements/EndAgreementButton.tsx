@@ -31,6 +31,7 @@ const endingSchema = z.object({
   reason: z.enum(END_REASONS, { error: () => translate('validation.chooseOne') }),
 });
 
+/** Sets the last day of a signed agreement, or brings a scheduled one forward. */
 export function EndAgreementButton({ agreement }: { agreement: AgreementResponse }): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -41,7 +42,7 @@ export function EndAgreementButton({ agreement }: { agreement: AgreementResponse
   const { control, handleSubmit } = useForm<EndRequest>({
     resolver: zodResolver(endingSchema),
     defaultValues: {
-      endDate: getDateInIndia(noticeDays),
+      endDate: getDateInIndia(agreement.endDate === null ? noticeDays : 0),
       reason: isVisit ? 'work_done' : undefined,
     },
   });
@@ -65,7 +66,9 @@ export function EndAgreementButton({ agreement }: { agreement: AgreementResponse
               variant={isVisit ? 'primary' : 'danger'}
               label={t('common.confirm')}
               isPending={endAgreement.isPending}
-              onPress={handleSubmit((request) => endAgreement.mutate(request))}
+              onPress={handleSubmit((request) =>
+                endAgreement.mutate(request, { onSuccess: () => setIsSheetVisible(false) }),
+              )}
             />
           </>
         }

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { unwrapResponse } from '@/api/client';
+import { getDateInIndia } from '@/lib/dates';
+import { endAgreement } from '@dev/support/accounts';
 import { pressButton, pressCard, pressRole, renderApp } from '@tests/support/app';
 import { createHiredJob } from '@tests/support/hiring';
 
@@ -33,6 +35,15 @@ it.each([
   await unwrapResponse(records[deletedRole].api.DELETE('/me'));
 
   await endAgreementInApp(records[otherRole]);
+
+  expect(await screen.findByText('Ended')).toBeVisible();
+});
+
+it('brings forward the last day that the other party scheduled', async () => {
+  const { homeowner, professional, agreement } = await createHiredJob({ noticeDays: 30 });
+  await endAgreement(homeowner, agreement.id, getDateInIndia(20));
+
+  await endAgreementInApp(professional);
 
   expect(await screen.findByText('Ended')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from aangan.errors import NotAuthenticatedError
 from aangan.geo.cells import assign_cell, measure_distance_km
 from aangan.models import ProfessionalProfile, Role, User
 from aangan.models.base import Point
@@ -7,7 +8,11 @@ from aangan.professionals.schemas import ProfileRequest, ProfileSettingsRequest
 
 
 async def get_profile(session: AsyncSession, professional: User) -> ProfessionalProfile:
-    return await session.get_one(ProfessionalProfile, professional.id)
+    """Return the caller's profile. Without the lock on the user, a deletion can have removed it."""
+    profile = await session.get(ProfessionalProfile, professional.id)
+    if profile is None:
+        raise NotAuthenticatedError(f"user {professional.id} was deleted")
+    return profile
 
 
 async def sync_profile(session: AsyncSession, user: User) -> None:

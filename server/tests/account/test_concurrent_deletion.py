@@ -132,6 +132,22 @@ async def test_concurrent_ending_ends_agreement(
     assert (await run_during_deletion(homeowner, request))["status"] == "ended"
 
 
+@pytest.mark.parametrize(("method", "path"), [("GET", "/kyc"), ("POST", "/kyc/attempts")])
+async def test_concurrent_kyc_request_is_refused(
+    monkeypatch, providers, professional, method, path
+):
+    parse_success(await professional.post("/kyc/attempts"))
+    get_result = providers.kyc_provider.get_result
+
+    async def delete_and_get_result(provider_ref):
+        await delete_account(professional)
+        return await get_result(provider_ref)
+
+    monkeypatch.setattr(providers.kyc_provider, "get_result", delete_and_get_result)
+
+    assert parse_error(await professional.request(method, path)) == (401, "not_authenticated")
+
+
 async def test_upload_in_progress_leaves_no_file(context, settings, monkeypatch, homeowner):
     copy_upload = media_service.copy_upload
 

@@ -1,4 +1,4 @@
-"""Each test overlaps two transactions that need the same rows in opposite orders."""
+"""Each test overlaps a request with the deletion or detachment of an account."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -44,3 +44,27 @@ async def test_message_does_not_deadlock_with_detachment(
 
     assert new_holder.user_id != professional.user_id
     assert message.sequence_number == 1
+
+
+async def test_message_that_waits_for_recipient_deletion_is_refused(
+    context, homeowner_socket, professional, conversation
+):
+    _, error = await run_before_statement(
+        context,
+        "DELETE FROM jobs",
+        professional.delete("/me"),
+        homeowner_socket.send_refused_message(conversation),
+    )
+
+    assert error["code"] == "user_deleted"
+
+
+async def test_feed_that_overlaps_own_deletion_is_unauthenticated(context, professional):
+    response, _ = await run_before_statement(
+        context,
+        "SELECT professional_profiles.",
+        professional.get("/jobs"),
+        professional.delete("/me"),
+    )
+
+    assert response.status_code == 401

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aangan.auth.sessions import require_locked_user
 from aangan.blocks.queries import build_pair_blocked_condition, is_pair_blocked
 from aangan.chat.frames import ReadPosition
-from aangan.chat.queries import IS_UNREAD_BY_MEMBER, MEMBER_IDS, MESSAGE_STATEMENT, get_member
+from aangan.chat.queries import IS_UNREAD_BY_MEMBER, MESSAGE_STATEMENT, get_member
 from aangan.chat.schemas import MessageSendRequest
 from aangan.clock import get_current_time
 from aangan.database import SessionFactory
@@ -31,26 +31,27 @@ IS_CALLER_MEMBERSHIP = (ConversationMember.conversation_id == bindparam("target_
 # The row lock lasts until the commit, so a conversation's messages commit in sequence order.
 ALLOCATE_SEQUENCE_NUMBER_STATEMENT = (
     update(Conversation)
-    .where(
-        IS_CALLER_MEMBERSHIP,
-        Conversation.id == ConversationMember.conversation_id,
-        User.id == ConversationMember.other_user_id,
-    )
+    .where(IS_CALLER_MEMBERSHIP, Conversation.id == ConversationMember.conversation_id)
     .values(
         last_sequence_number=Conversation.last_sequence_number + 1, last_message_at=bindparam("now")
     )
-    .returning(
-        Conversation.last_sequence_number,
-        ConversationMember.other_user_id,
-        User.is_active,
-        build_pair_blocked_condition(*MEMBER_IDS),
-    )
+    .returning(Conversation.last_sequence_number, ConversationMember.other_user_id)
 )
+# It starts after the lock is granted, so it sees a deletion that the lock waited for.
 INSERT_MESSAGE_STATEMENT = (
     insert(Message)
     .on_conflict_do_nothing(index_elements=[Message.sender_id, Message.client_message_id])
     .add_cte(RENEWAL_CTE)
-    .returning(PUBLISH_EXPRESSION, select(RENEWAL_CTE.c.id).label("notification_id"))
+    .returning(
+        PUBLISH_EXPRESSION,
+        select(RENEWAL_CTE.c.id).label("notification_id"),
+        exists()
+        .where(User.id == bindparam("recipient_id"), User.is_active)
+        .label("is_recipient_active"),
+        build_pair_blocked_condition(bindparam("caller_id"), bindparam("recipient_id")).label(
+            "is_blocked"
+        ),
+    )
 )
 LOCK_CONVERSATION_STATEMENT = (
     select(Conversation.last_sequence_number)
@@ -141,7 +142,7 @@ async def store_message(
 async def allocate_sequence_number(
     session: AsyncSession, sender_id: UUID, conversation_id: UUID
 ) -> tuple[int, UUID]:
-    """Check that the sender may send, and return the next sequence number and the recipient."""
+    """Lock the conversation, and return its next sequence number and the recipient's id."""
     connection = await session.connection()
     result = await connection.execute(
         ALLOCATE_SEQUENCE_NUMBER_STATEMENT,
@@ -150,18 +151,16 @@ async def allocate_sequence_number(
     row = result.first()
     if row is None:
         raise NotFoundError("conversation", conversation_id)
-    sequence_number, recipient_id, is_recipient_active, is_blocked = row
-    if not is_recipient_active:
-        raise ConflictError(ErrorCode.USER_DELETED, f"user {recipient_id} is not active")
-    if is_blocked:
-        raise ConflictError(ErrorCode.USER_BLOCKED, f"conversation {conversation_id} is blocked")
-    return sequence_number, recipient_id
+    return row.last_sequence_number, row.other_user_id
 
 
 async def insert_message(
     session: AsyncSession, message: Message, recipient_id: UUID, event: MessageEvent
 ) -> None:
-    """Insert `message`, publish `event` and renew the notification in one round trip."""
+    """Insert `message`, publish `event` and renew the notification in one round trip.
+
+    If the message is refused, the exception rolls back all three.
+    """
     values = {column.key: getattr(message, column.key) for column in Message.__table__.columns}
     connection = await session.connection()
     result = await connection.execute(
@@ -176,6 +175,12 @@ async def insert_message(
     if row is None:
         raise ConflictError(
             ErrorCode.ID_CONFLICT, f"client_message_id {message.client_message_id} is in use"
+        )
+    if not row.is_recipient_active:
+        raise ConflictError(ErrorCode.USER_DELETED, f"user {recipient_id} is not active")
+    if row.is_blocked:
+        raise ConflictError(
+            ErrorCode.USER_BLOCKED, f"conversation {message.conversation_id} is blocked"
         )
     if row.notification_id is not None:
         await announce_notification(session, row.notification_id, recipient_id)

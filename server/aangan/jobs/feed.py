@@ -10,6 +10,7 @@ from sqlalchemy.orm import defer
 
 from aangan.blocks.queries import build_not_hidden_condition
 from aangan.clock import get_current_time
+from aangan.errors import NotAuthenticatedError
 from aangan.geo.search import RingStatement, build_ring_statement, find_nearby
 from aangan.jobs.clashes import build_job_fits_condition
 from aangan.jobs.schemas import JobFeedQuery
@@ -63,7 +64,9 @@ async def find_nearby_jobs(
     session: AsyncSession, professional: User, query: JobFeedQuery
 ) -> Page[FeedItem]:
     search_areas = await session.execute(SEARCH_AREA_STATEMENT, {"viewer_id": professional.id})
-    cell_lat, cell_lng, radius_km = search_areas.one()
+    if (search_area := search_areas.first()) is None:
+        raise NotAuthenticatedError(f"user {professional.id} was deleted")
+    cell_lat, cell_lng, radius_km = search_area
     statement = build_feed_statement(
         has_category=query.category is not None,
         has_pay_filter=query.min_pay is not None or query.pay_period is not None,

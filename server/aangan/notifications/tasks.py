@@ -39,16 +39,18 @@ async def prepare_push(
     ):
         return None
     device_token = await session.get_one(DeviceToken, push.device_token_id)
-    response = build_notification_response(notification, notification.user.language)
-    data = response.model_dump(mode="json", include={"id", "kind", "ref_id"}, exclude_none=True)
-    payload = PushPayload(response.title, response.body, data)
-    return partial(send_push, sender, device_token, payload, is_retry=push.failed_attempt_count > 0)
+    return partial(
+        send_push, sender, device_token, notification, is_retry=push.failed_attempt_count > 0
+    )
 
 
 async def send_push(
-    sender: PushSender, device_token: DeviceToken, payload: PushPayload, *, is_retry: bool
+    sender: PushSender, device_token: DeviceToken, notification: Notification, *, is_retry: bool
 ) -> None:
     if is_retry:
         # The previous attempt may have failed because the token's registration did.
         await sender.register_token(device_token.token, device_token.platform)
+    response = build_notification_response(notification, notification.user.language)
+    data = response.model_dump(mode="json", include={"id", "kind", "ref_id"}, exclude_none=True)
+    payload = PushPayload(response.title, response.body, data)
     await sender.send_push(device_token.token, device_token.platform, payload)

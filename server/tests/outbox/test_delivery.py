@@ -85,6 +85,16 @@ async def test_failed_record_does_not_block_later_records(context, enqueue_pushe
     assert await count_rows(context, OutboxPush) == 1
 
 
+async def test_unrenderable_record_does_not_block_later_records(context, enqueue_pushes):
+    await enqueue_pushes(3)
+
+    titles = [KeyError, "Title", "Title"]
+    with patch("aangan.notifications.responses.render_title", side_effect=titles):
+        await deliver_pushes(context)
+
+    assert await count_rows(context, OutboxPush) == 1
+
+
 async def test_timed_out_record_stays_in_outbox(context, monkeypatch, enqueue_pushes, send_push):
     async def wait_indefinitely(*_):
         await asyncio.Event().wait()

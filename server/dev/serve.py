@@ -4,7 +4,7 @@ import argparse
 import asyncio
 import signal
 import sys
-from contextlib import ExitStack, suppress
+from contextlib import ExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -15,6 +15,12 @@ from dev.database import create_temporary_database, prepare_database
 from dev.main import create_dev_app, run_worker_threads
 from dev.seed import seed_database
 from dev.settings import DevSettings
+
+
+class DevServer(uvicorn.Server):
+    def handle_exit(self, *_: object) -> None:
+        """Never force the exit: under npm, one Ctrl-C arrives as several signals."""
+        self.should_exit = True
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -29,7 +35,7 @@ def parse_arguments() -> argparse.Namespace:
 def main() -> None:
     arguments = parse_arguments()
     settings = DevSettings()
-    # uvicorn re-raises SIGTERM after shutdown; the default handler would skip the cleanup.
+    # The default handler would skip the cleanup.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     with ExitStack() as stack:
         if arguments.temporary:
@@ -43,8 +49,10 @@ def main() -> None:
         app = create_dev_app(settings)
         stack.enter_context(run_worker_threads(app.state.context))
         config = create_server_config(app, host=settings.api_host, port=settings.port)
-        with suppress(KeyboardInterrupt):
-            uvicorn.Server(config).run()
+        # uvicorn restores these handlers when it stops, so no signal interrupts the cleanup.
+        for signal_number in (signal.SIGINT, signal.SIGTERM):
+            signal.signal(signal_number, signal.SIG_IGN)
+        DevServer(config).run()
 
 
 if __name__ == "__main__":

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from aangan.auth.sessions import require_locked_user
 from aangan.blocks.queries import build_pair_blocked_condition, is_pair_blocked
@@ -110,8 +110,9 @@ async def store_message(
     if request.type != MessageType.TEXT:
         # A deletion erases the sender's media and locations, so none may be stored after it.
         await require_locked_user(session, sender_id)
+    connection = await session.connection()
     sequence_number, recipient_id = await allocate_sequence_number(
-        session, sender_id, request.conversation_id
+        connection, sender_id, request.conversation_id
     )
     media = None
     if request.media_id is not None:
@@ -135,15 +136,15 @@ async def store_message(
     event = MessageEvent(
         user_ids=[recipient_id, sender_id], message_id=message.id, origin_socket_id=origin_socket_id
     )
-    await insert_message(session, message, recipient_id, event)
+    if notification_id := await insert_message(connection, message, recipient_id, event):
+        await announce_notification(session, notification_id, recipient_id)
     return message
 
 
 async def allocate_sequence_number(
-    session: AsyncSession, sender_id: UUID, conversation_id: UUID
+    connection: AsyncConnection, sender_id: UUID, conversation_id: UUID
 ) -> tuple[int, UUID]:
     """Lock the conversation, and return its next sequence number and the recipient's id."""
-    connection = await session.connection()
     result = await connection.execute(
         ALLOCATE_SEQUENCE_NUMBER_STATEMENT,
         {"target_id": conversation_id, "caller_id": sender_id, "now": get_current_time()},
@@ -155,14 +156,13 @@ async def allocate_sequence_number(
 
 
 async def insert_message(
-    session: AsyncSession, message: Message, recipient_id: UUID, event: MessageEvent
-) -> None:
+    connection: AsyncConnection, message: Message, recipient_id: UUID, event: MessageEvent
+) -> UUID | None:
     """Insert `message`, publish `event` and renew the notification in one round trip.
 
-    If the message is refused, the exception rolls back all three.
+    Return the notification's id if it was renewed. A refusal raises, which rolls back all three.
     """
     values = {column.key: getattr(message, column.key) for column in Message.__table__.columns}
-    connection = await session.connection()
     result = await connection.execute(
         INSERT_MESSAGE_STATEMENT,
         {
@@ -182,8 +182,8 @@ async def insert_message(
         raise ConflictError(
             ErrorCode.USER_BLOCKED, f"conversation {message.conversation_id} is blocked"
         )
-    if row.notification_id is not None:
-        await announce_notification(session, row.notification_id, recipient_id)
+    notification_id: UUID | None = row.notification_id
+    return notification_id
 
 
 async def mark_messages_read(session: AsyncSession, reader_id: UUID, request: ReadPosition) -> None:

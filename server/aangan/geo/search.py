@@ -25,7 +25,7 @@ from sqlalchemy import (
     tuple_,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 from sqlalchemy.types import TypeEngine
 
@@ -132,7 +132,7 @@ def decode_position(cursor: str | None) -> NearbyMatch:
 
 
 async def fetch_ring(
-    session: AsyncSession,
+    connection: AsyncConnection,
     statement: RingStatement,
     parameters: Mapping[str, object],
     *,
@@ -144,7 +144,7 @@ async def fetch_ring(
     """Return the nearest `row_limit` rows that sort after `after`, within `outer_radius_km`."""
     ranges = cover_circle(center, outer_radius_km)
     box = compute_bounding_box(center, outer_radius_km + ROUNDING_MARGIN_KM)
-    rows = await session.execute(
+    rows = await connection.execute(
         statement,
         {
             **parameters,
@@ -174,10 +174,11 @@ async def find_nearby(
     """Return one page of the rows within `max_distance_km`, ordered by distance and id."""
     center = snap_to_cell_center(origin)
     position = decode_position(cursor)
+    connection = await session.connection()
     matches: list[NearbyMatch] = []
     for outer_radius_km in generate_outer_radii(position.distance_km, max_distance_km):
         matches += await fetch_ring(
-            session,
+            connection,
             statement,
             parameters,
             center=center,

@@ -1,12 +1,11 @@
 """The open jobs within a professional's radius, nearest first."""
 
 from functools import cache
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
-from sqlalchemy import Uuid, any_, bindparam, literal_column, select
+from sqlalchemy import Row, Uuid, any_, bindparam, literal_column, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer
 
 from aangan.blocks.queries import build_not_hidden_condition
 from aangan.clock import get_current_time
@@ -14,7 +13,7 @@ from aangan.errors import NotAuthenticatedError
 from aangan.geo.search import RingStatement, build_ring_statement, find_nearby
 from aangan.jobs.clashes import build_job_fits_condition
 from aangan.jobs.schemas import JobFeedQuery
-from aangan.models import Application, ApplicationStatus, Job, PayPeriod, ProfessionalProfile, User
+from aangan.models import Application, Job, PayPeriod, ProfessionalProfile, User
 from aangan.models.base import Point
 from aangan.pagination import Page
 
@@ -22,20 +21,36 @@ SEARCH_AREA_STATEMENT = select(
     ProfessionalProfile.cell_lat, ProfessionalProfile.cell_lng, ProfessionalProfile.radius_km
 ).where(ProfessionalProfile.user_id == bindparam("viewer_id"))
 
+# Plain rows load in half the time of ORM objects.
 FEED_ROWS_STATEMENT = (
-    select(Job, Application.status)
+    select(
+        Job.id,
+        Job.category,
+        Job.title,
+        Job.skills,
+        Job.budget_min,
+        Job.budget_max,
+        Job.pay_period,
+        Job.schedule,
+        Job.area_label,
+        Job.lat,
+        Job.lng,
+        Job.effective_status,
+        Job.created_at,
+        Job.expires_at,
+        Application.status.label("application_status"),
+    )
     .outerjoin(
         Application,
         (Application.job_id == Job.id) & (Application.professional_id == bindparam("viewer_id")),
     )
     .where(Job.id == any_(bindparam("job_ids", type_=ARRAY(Uuid))))
-    .options(defer(Job.description, raiseload=True))
 )
+FeedRow = Row[*tuple[Any, ...]]
 
 
 class FeedItem(NamedTuple):
-    job: Job
-    application_status: ApplicationStatus | None
+    row: FeedRow
     distance_km: float
 
 
@@ -63,7 +78,8 @@ def build_feed_statement(
 async def find_nearby_jobs(
     session: AsyncSession, professional: User, query: JobFeedQuery
 ) -> Page[FeedItem]:
-    search_areas = await session.execute(SEARCH_AREA_STATEMENT, {"viewer_id": professional.id})
+    connection = await session.connection()
+    search_areas = await connection.execute(SEARCH_AREA_STATEMENT, {"viewer_id": professional.id})
     if (search_area := search_areas.first()) is None:
         raise NotAuthenticatedError(f"user {professional.id} was deleted")
     cell_lat, cell_lng, radius_km = search_area
@@ -86,11 +102,11 @@ async def find_nearby_jobs(
         max_distance_km=min(radius_km, query.max_distance_km or radius_km),
         cursor=query.cursor,
     )
-    rows = await session.execute(
+    rows = await connection.execute(
         FEED_ROWS_STATEMENT,
         {"viewer_id": professional.id, "job_ids": [match.id for match in page.items]},
     )
     distances_km = {match.id: match.distance_km for match in page.items}
-    items = [FeedItem(job, status, distances_km[job.id]) for job, status in rows]
-    items.sort(key=lambda item: (item.distance_km, item.job.id))
+    items = [FeedItem(row, distances_km[row.id]) for row in rows]
+    items.sort(key=lambda item: (item.distance_km, item.row.id))
     return Page(items, page.next_cursor)

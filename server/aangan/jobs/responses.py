@@ -4,15 +4,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aangan.geo.cells import approximate_location, round_distance_km
 from aangan.geo.schemas import Location
-from aangan.jobs.feed import FeedItem
+from aangan.jobs.feed import FeedItem, FeedRow
 from aangan.jobs.queries import ApplicantCounts, JobView
 from aangan.jobs.schemas import FeedJob, JobResponse, JobSummary, OwnedJob
 from aangan.models import Job, Role, User
+from aangan.models.base import Point
 from aangan.reputation.queries import fetch_reputation
 from aangan.schemas.fields import PartyResponse
 
 
-def get_summary_fields(job: Job) -> dict[str, Any]:
+def get_summary_fields(job: Job | FeedRow) -> dict[str, Any]:
     """Return unvalidated values, so that a response model validates each of them once."""
     return {
         "id": job.id,
@@ -24,7 +25,7 @@ def get_summary_fields(job: Job) -> dict[str, Any]:
         "pay_period": job.pay_period,
         "schedule": job.schedule,
         "area_label": job.area_label,
-        "approximate_location": approximate_location(job.location),
+        "approximate_location": approximate_location(Point(job.lat, job.lng)),
         "status": job.effective_status,
         "created_at": job.created_at,
         "expires_at": job.expires_at,
@@ -37,9 +38,9 @@ def build_job_summary(job: Job) -> JobSummary:
 
 def build_feed_job(item: FeedItem) -> FeedJob:
     return FeedJob(
-        **get_summary_fields(item.job),
+        **get_summary_fields(item.row),
         distance_km=round_distance_km(item.distance_km),
-        application_status=item.application_status,
+        application_status=item.row.application_status,
     )
 
 

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { Stack } from './Layout';
+import { Button, type ButtonProps } from './Button';
+import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
 export function PageHeading({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
@@ -11,6 +12,22 @@ export function PageHeading({ title, subtitle }: { title: string; subtitle?: str
       </Text>
       {subtitle !== undefined && <Text color="muted">{subtitle}</Text>}
     </Stack>
+  );
+}
+
+interface PageHeadingWithActionProps {
+  title: string;
+  action: ButtonProps;
+}
+
+export function PageHeadingWithAction({ title, action }: PageHeadingWithActionProps): ReactNode {
+  return (
+    <Row canWrap justify="space-between">
+      <PageHeading title={title} />
+      <Stack>
+        <Button isCompact {...action} />
+      </Stack>
+    </Row>
   );
 }
 

@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ApplicationStatus } from '@/api/schema';
 import { PagedList } from '@/components/PagedList';
 import { StatusFilter, type StatusGroup } from '@/components/StatusFilter';
-import { Button } from '@/components/ui/Button';
-import { PageHeading } from '@/components/ui/Headings';
-import { Row, Stack } from '@/components/ui/Layout';
+import { PageHeadingWithAction } from '@/components/ui/Headings';
 import { useOwnApplications } from '@/hooks/use-applications';
 import { ACTIVE_APPLICATION_STATUSES } from '@/lib/applications';
 import type { TabScreenProps } from '@/navigation/types';
@@ -28,18 +26,15 @@ export function MyApplicationsScreen({ navigation }: TabScreenProps<'MyApplicati
       query={query}
       header={
         <>
-          <Row canWrap justify="space-between">
-            <PageHeading title={t('tabs.MyApplications')} />
-            <Stack>
-              <Button
-                isCompact
-                variant="outline"
-                icon="file-text"
-                label={t('agreements.title')}
-                onPress={() => navigation.navigate('Agreements')}
-              />
-            </Stack>
-          </Row>
+          <PageHeadingWithAction
+            title={t('tabs.MyApplications')}
+            action={{
+              variant: 'outline',
+              icon: 'file-text',
+              label: t('agreements.title'),
+              onPress: () => navigation.navigate('Agreements'),
+            }}
+          />
           <StatusFilter
             groups={GROUPS}
             statusCounts={query.data?.statusCounts}

@@ -6,9 +6,7 @@ import { JobOwnerActions } from '@/components/JobOwnerActions';
 import { OwnedJobCard } from '@/components/OwnedJobCard';
 import { PagedList } from '@/components/PagedList';
 import { StatusFilter, type StatusGroup } from '@/components/StatusFilter';
-import { Button } from '@/components/ui/Button';
-import { PageHeading } from '@/components/ui/Headings';
-import { Row, Stack } from '@/components/ui/Layout';
+import { PageHeadingWithAction } from '@/components/ui/Headings';
 import { useOwnedJobs } from '@/hooks/use-jobs';
 import type { TabScreenProps } from '@/navigation/types';
 
@@ -27,17 +25,14 @@ export function MyJobsScreen({ navigation, route }: TabScreenProps<'MyJobs'>): R
       query={query}
       header={
         <>
-          <Row canWrap justify="space-between">
-            <PageHeading title={t('tabs.MyJobs')} />
-            <Stack>
-              <Button
-                isCompact
-                icon="plus"
-                label={t('jobEditor.postTitle')}
-                onPress={() => navigation.navigate('PostJob')}
-              />
-            </Stack>
-          </Row>
+          <PageHeadingWithAction
+            title={t('tabs.MyJobs')}
+            action={{
+              icon: 'plus',
+              label: t('jobEditor.postTitle'),
+              onPress: () => navigation.navigate('PostJob'),
+            }}
+          />
           <StatusFilter
             groups={GROUPS}
             statusCounts={query.data?.statusCounts}

@@ -1,4 +1,4 @@
-import { getTodayInIndia } from '@/lib/dates';
+import { getDateInIndia, getTodayInIndia } from '@/lib/dates';
 
 import {
   acceptOffer,
@@ -59,6 +59,8 @@ export async function createScenes({ apiUrl }: SceneContext): Promise<Scene[]> {
   const eveningHire = await hireCook('Rohan Mehta', 18);
   const referencedHire = await hireCook('Zoya Merchant', 11);
   const endedHire = await hireCook('Kevin Pinto', 14);
+  const endingHire = await hireCook('Asha Nair', 21);
+  await endAgreement(cook, endingHire.agreementId, getDateInIndia(15));
   await endAgreement(cook, referencedHire.agreementId);
   await endAgreement(cook, endedHire.agreementId);
   await writeReference(cook, referencedHire.agreementId, ['pays_on_time', 'respectful']);
@@ -90,6 +92,11 @@ export async function createScenes({ apiUrl }: SceneContext): Promise<Scene[]> {
       account: homeowner,
       path: `agreements/${eveningHire.agreementId}`,
       interact: ({ t, pressButton }) => pressButton(t('ending.end')),
+    },
+    {
+      name: 'work-end-scheduled',
+      account: endingHire.homeowner,
+      path: `agreements/${endingHire.agreementId}`,
     },
     {
       name: 'work-more-terms',
